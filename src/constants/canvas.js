@@ -1,0 +1,8 @@
+/** Width over height of a board, on every device. */
+export const CANVAS_ASPECT_RATIO = 3 / 4;
+
+/** A magnet's long edge at scale 1, as a fraction of the canvas width. */
+export const UNIT_LONG_EDGE = 1 / 4;
+
+export const MIN_SCALE = 0.2;
+export const MAX_SCALE = 4;
