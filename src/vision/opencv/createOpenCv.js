@@ -1,0 +1,33 @@
+import mapValues from "lodash/mapValues";
+import * as arithmeticOperations from "./arithmeticOperations";
+import { createContext } from "./createContext";
+import * as filterOperations from "./filterOperations";
+import * as matrixOperations from "./matrixOperations";
+import * as shapeOperations from "./shapeOperations";
+import * as warpOperations from "./warpOperations";
+
+const OPERATIONS = {
+  ...arithmeticOperations,
+  ...filterOperations,
+  ...matrixOperations,
+  ...shapeOperations,
+  ...warpOperations,
+};
+
+/**
+ * Returns `cv`: every operation bound to `backend`, plus `runInScope` and `runInAsyncScope`.
+ *
+ * A matrix is `{ handle, width, height, channelCount, depth }`, where `depth` is "uint8", "int32"
+ * or "float32". Colour is RGB. Operations return new matrices and never modify their arguments.
+ *
+ * The phone binding ignores most optional OpenCV arguments (masks, output depths, border modes),
+ * so an operation passes only those that both backends apply.
+ */
+export function createOpenCv(backend) {
+  const context = createContext(backend);
+  return {
+    ...mapValues(OPERATIONS, (operation) => operation.bind(null, context)),
+    runInScope: context.runInScope,
+    runInAsyncScope: context.runInAsyncScope,
+  };
+}

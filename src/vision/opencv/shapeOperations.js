@@ -1,0 +1,65 @@
+import { LINE_8_CONNECTED } from "./codes";
+import { createFilledMatrix } from "./matrixOperations";
+
+const RETRIEVE_EXTERNAL = 0;
+const CHAIN_APPROXIMATION_NONE = 1;
+const DISTANCE_L2 = 2;
+const DISTANCE_MASK_SIZE = 5;
+const STATISTIC_COUNT = 5;
+
+/** Returns the outer boundary of each region of `mask` as the indexes of its boundary pixels. */
+export function findContours(context, mask) {
+  const vector = context.createVector();
+  context.invoke("findContours", mask.handle, vector, RETRIEVE_EXTERNAL, CHAIN_APPROXIMATION_NONE);
+  return context.readVector(vector).map((handle) => {
+    const coordinates = context.backend.readMatrix(handle, "int32");
+    return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
+      x: coordinates[2 * index],
+      y: coordinates[2 * index + 1],
+    }));
+  });
+}
+
+/**
+ * Returns a mask of `polygons` by the even-odd rule. Vertices are rounded to pixel indexes, and
+ * boundary pixels are included.
+ */
+export function fillPolygons(context, { width, height }, polygons) {
+  const mask = createFilledMatrix(context, { width, height, depth: "uint8" }, 0);
+  const contours = polygons.map((points) => {
+    const coordinates = points.flatMap(({ x, y }) => [Math.round(x), Math.round(y)]);
+    return context.trackHandle(context.backend.createContour(coordinates));
+  });
+  const color = context.createScalar(255);
+  context.invoke("fillPoly", mask.handle, context.createVector(contours), color, LINE_8_CONNECTED);
+  return mask;
+}
+
+/** The bounding box of the nonzero pixels. Its size is 0 × 0 when there are none. */
+export function getMaskBounds(context, mask) {
+  return context.backend.readRect(context.trackHandle(context.invoke("boundingRect", mask.handle)));
+}
+
+/** Each pixel's distance to the nearest zero pixel of `mask`. */
+export function getDistanceTransform(context, mask) {
+  const parameters = [DISTANCE_L2, DISTANCE_MASK_SIZE];
+  return context.computeMatrix("distanceTransform", [mask], parameters, { depth: "float32" });
+}
+
+/**
+ * Labels the 8-connected regions of `mask`. Returns the "int32" matrix `labels` (0 for the
+ * background) and `components`, each `{ label, x, y, width, height, area }`.
+ */
+export function labelComponents(context, mask) {
+  const labels = context.createOutput({ ...mask, depth: "int32" });
+  const statistics = context.trackHandle(context.backend.createEmptyMatrix());
+  const centroids = context.trackHandle(context.backend.createEmptyMatrix());
+  context.invoke("connectedComponentsWithStats", mask.handle, labels.handle, statistics, centroids);
+  const values = context.backend.readMatrix(statistics, "int32");
+  const components = Array.from({ length: values.length / STATISTIC_COUNT - 1 }, (_, index) => {
+    const label = index + 1;
+    const [x, y, width, height, area] = values.subarray(label * STATISTIC_COUNT);
+    return { label, x, y, width, height, area };
+  });
+  return { labels, components };
+}
