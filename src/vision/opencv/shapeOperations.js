@@ -10,7 +10,9 @@ const STATISTIC_COUNT = 5;
 /** Returns the outer boundary of each region of `mask` as the indexes of its boundary pixels. */
 export function findContours(context, mask) {
   const vector = context.createVector();
-  context.invoke("findContours", mask.handle, vector, RETRIEVE_EXTERNAL, CHAIN_APPROXIMATION_NONE);
+  const hierarchy = context.trackHandle(context.backend.createEmptyMatrix());
+  const modes = [RETRIEVE_EXTERNAL, CHAIN_APPROXIMATION_NONE];
+  context.invoke("findContoursWithHierarchy", mask.handle, vector, hierarchy, ...modes);
   return context.readVector(vector).map((handle) => {
     const coordinates = context.backend.readMatrix(handle, "int32");
     return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
