@@ -60,7 +60,11 @@ module.exports = {
     package: APPLICATION_ID,
     // Auto Backup stops at 25 MB and would restore a stale database without its images.
     allowBackup: false,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE", // The system photo picker needs no permission.
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
