@@ -1,5 +1,6 @@
 import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
+import { createSquareToQuad, transformPoints } from "./homography";
 import { getCrossProduct, getDistance, getMeanPoint } from "./point";
 
 // A corner within about 3° of a straight line or of a spike counts as collapsed.
@@ -46,4 +47,11 @@ export function isConvexQuad(quad) {
     const lengthProduct = getDistance(corner, next) * getDistance(corner, previous);
     return getCrossProduct(corner, next, previous) > MIN_CORNER_SINE * lengthProduct;
   });
+}
+
+/** Scales a convex quad about its centre, in the plane where it is a rectangle. */
+export function scaleQuad(quad, factor) {
+  const start = (1 - factor) / 2;
+  const square = getRectangleCorners({ x: start, y: start, width: factor, height: factor });
+  return transformPoints(createSquareToQuad(quad), square);
 }
