@@ -1,12 +1,8 @@
-import { createScopeStack } from "./createScopeStack";
-
 /**
  * Wraps a backend for the operation files, so that every object it creates belongs to a scope.
  * The backends are src/adapters/nativeOpenCvBackend.js and its OpenCV.js stand-in.
  */
-export function createContext(backend) {
-  const { trackHandle, runInScope, runInAsyncScope } = createScopeStack(backend.releaseHandles);
-
+export function createContext(backend, trackHandle) {
   /** An unallocated matrix for OpenCV to write to. `shape` states what the call will produce. */
   function createOutput({ width, height, channelCount, depth }) {
     return { handle: trackHandle(backend.createEmptyMatrix()), width, height, channelCount, depth };
@@ -15,8 +11,6 @@ export function createContext(backend) {
   return {
     backend,
     trackHandle,
-    runInScope,
-    runInAsyncScope,
     createOutput,
     invoke: backend.invoke,
     createSize: (width, height) => trackHandle(backend.createSize(width, height)),

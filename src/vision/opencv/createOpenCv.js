@@ -1,6 +1,8 @@
 import mapValues from "lodash/mapValues";
 import * as arithmeticOperations from "./arithmeticOperations";
 import { createContext } from "./createContext";
+import { createScopeStack } from "./createScopeStack";
+import * as fileOperations from "./fileOperations";
 import * as filterOperations from "./filterOperations";
 import * as matrixOperations from "./matrixOperations";
 import * as shapeOperations from "./shapeOperations";
@@ -8,6 +10,7 @@ import * as warpOperations from "./warpOperations";
 
 const OPERATIONS = {
   ...arithmeticOperations,
+  ...fileOperations,
   ...filterOperations,
   ...matrixOperations,
   ...shapeOperations,
@@ -15,7 +18,7 @@ const OPERATIONS = {
 };
 
 /**
- * Returns `cv`: every operation bound to `backend`, plus `runInScope` and `runInAsyncScope`.
+ * Returns `cv`: every operation bound to `backend`, plus the functions of createScopeStack.
  *
  * A matrix is `{ handle, width, height, channelCount, depth }`, where `depth` is "uint8", "int32"
  * or "float32". Colour is RGB. Operations return new matrices and never modify their arguments.
@@ -24,10 +27,10 @@ const OPERATIONS = {
  * so an operation passes only those that both backends apply.
  */
 export function createOpenCv(backend) {
-  const context = createContext(backend);
+  const { trackHandle, ...scopeFunctions } = createScopeStack(backend.releaseHandles);
+  const context = createContext(backend, trackHandle);
   return {
     ...mapValues(OPERATIONS, (operation) => operation.bind(null, context)),
-    runInScope: context.runInScope,
-    runInAsyncScope: context.runInAsyncScope,
+    ...scopeFunctions,
   };
 }

@@ -1,3 +1,5 @@
+import pull from "lodash/pull";
+
 /** The handles of `result` if it is a matrix, or of the matrices directly inside it. */
 function getReturnedHandles(result) {
   return new Set([result, ...Object.values(result ?? {})].map((value) => value?.handle));
@@ -49,5 +51,11 @@ export function createScopeStack(releaseHandles) {
     }
   }
 
-  return { trackHandle, runInScope, runInAsyncScope };
+  /** Takes `matrix` out of the innermost scope, and returns the function that releases it. */
+  function retainMatrix({ handle }) {
+    pull(scopes.at(-1), handle);
+    return () => releaseHandles([handle]);
+  }
+
+  return { trackHandle, runInScope, runInAsyncScope, retainMatrix };
 }

@@ -48,6 +48,11 @@ export function padMatrix(context, source, padding, { border = "constant", value
   );
 }
 
+/** Keeps `source` where `mask` is nonzero, and is zero elsewhere. */
+export function applyMask(context, source, mask) {
+  return context.computeMatrix("copyTo", [source], [mask.handle]);
+}
+
 /** Takes `foreground` where `mask` is nonzero and `background` elsewhere. */
 export function selectByMask(context, mask, foreground, background) {
   const { width, height } = background;

@@ -7,19 +7,34 @@ const DISTANCE_L2 = 2;
 const DISTANCE_MASK_SIZE = 5;
 const STATISTIC_COUNT = 5;
 
+function createContour(context, points) {
+  const coordinates = [];
+  points.forEach(({ x, y }) => coordinates.push(Math.round(x), Math.round(y)));
+  return context.trackHandle(context.backend.createContour(coordinates));
+}
+
+function readContour(context, handle) {
+  const coordinates = context.backend.readMatrix(handle, "int32");
+  return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
+    x: coordinates[2 * index],
+    y: coordinates[2 * index + 1],
+  }));
+}
+
 /** Returns the outer boundary of each region of `mask` as the indexes of its boundary pixels. */
 export function findContours(context, mask) {
   const vector = context.createVector();
   const hierarchy = context.trackHandle(context.backend.createEmptyMatrix());
   const modes = [RETRIEVE_EXTERNAL, CHAIN_APPROXIMATION_NONE];
   context.invoke("findContoursWithHierarchy", mask.handle, vector, hierarchy, ...modes);
-  return context.readVector(vector).map((handle) => {
-    const coordinates = context.backend.readMatrix(handle, "int32");
-    return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
-      x: coordinates[2 * index],
-      y: coordinates[2 * index + 1],
-    }));
-  });
+  return context.readVector(vector).map((handle) => readContour(context, handle));
+}
+
+/** Rounds the vertices to integers, then drops those within `tolerance` (Douglas–Peucker). */
+export function simplifyPolygon(context, points, tolerance) {
+  const output = context.trackHandle(context.backend.createEmptyMatrix());
+  context.invoke("approxPolyDP", createContour(context, points), output, tolerance, true);
+  return readContour(context, output);
 }
 
 /**
@@ -28,10 +43,7 @@ export function findContours(context, mask) {
  */
 export function fillPolygons(context, { width, height }, polygons) {
   const mask = createFilledMatrix(context, { width, height, depth: "uint8" }, 0);
-  const contours = polygons.map((points) => {
-    const coordinates = points.flatMap(({ x, y }) => [Math.round(x), Math.round(y)]);
-    return context.trackHandle(context.backend.createContour(coordinates));
-  });
+  const contours = polygons.map((points) => createContour(context, points));
   const color = context.createScalar(255);
   context.invoke("fillPoly", mask.handle, context.createVector(contours), color, LINE_8_CONNECTED);
   return mask;

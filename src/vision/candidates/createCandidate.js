@@ -1,0 +1,35 @@
+import range from "lodash/range";
+import { scaleQuad } from "@/utils/geometry/quad";
+import { getCropCorners } from "../perspective/getCropCorners";
+import { normalizePoints } from "../photoCoordinates";
+import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
+import { decodeRings, encodeRings } from "../ringEncoding";
+
+const CLIP_SCALES = range(1, 5, 0.02);
+const FRAME_TOLERANCE_PX = 0.5;
+
+/** The smallest factor by which `corners` must shrink to lie inside the photo. */
+function findClipScale(corners, { width, height }) {
+  const isInsidePhoto = ({ x, y }) => Math.min(x, y, width - x, height - y) > -FRAME_TOLERANCE_PX;
+  return CLIP_SCALES.find((scale) => scaleQuad(corners, 1 / scale).every(isInsidePhoto));
+}
+
+/** `shape` is `{ outline, holes, quad }` in pixels. `quad` and `planePose` may be null. */
+export function createCandidate(cv, shape, planePose, photo) {
+  const rings = encodeRings(cv, shape, photo);
+  const [outline] = decodeRings(rings, photo);
+  const { corners, aspectRatio } = getCropCorners({ outline, quad: shape.quad }, planePose, photo);
+  const clipScale = findClipScale(corners, photo) ?? CLIP_SCALES.at(-1);
+  return {
+    outline: normalizePoints(outline, photo),
+    cropQuad: normalizePoints(scaleQuad(corners, 1 / clipScale), photo),
+    cropOptions: {
+      ...DEFAULT_CROP_OPTIONS,
+      rectifiedAspectRatio: aspectRatio,
+      focalLength35mm: photo.focalLength35mm,
+      rings,
+      planePose,
+      clipScale,
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { createLine, getLineOffset } from "@/utils/geometry/line";
+import { getPolygonArea, mapEdges } from "@/utils/geometry/polygon";
+import { getClippedRings } from "../cutout/getClippedRings";
+import { estimateAspectRatio } from "../perspective/estimateAspectRatio";
+import { convertQuadToPixels, normalizePoints } from "../photoCoordinates";
+import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
+import { detectShapeInside, getCoverage } from "./detectShapeInside";
+import { decodeRings, encodeRings } from "../ringEncoding";
+
+// A side that is farther from the outline than this fraction of the quad's size may enclose a
+// part of the magnet that the outline missed.
+const MAX_SIDE_GAP_RATIO = 0.08;
+
+// A smaller shape inside a drawn quad is more likely a motif on the magnet than the magnet.
+const MIN_MAGNET_COVERAGE = 0.3;
+
+function reachesEverySide(outline, corners) {
+  const maxGap = MAX_SIDE_GAP_RATIO * Math.sqrt(getPolygonArea(corners));
+  return mapEdges(corners, createLine).every((side) =>
+    outline.some((point) => getLineOffset(side, point) < maxGap),
+  );
+}
+
+/** Keeps the previous outline while it still fills the quad, and detects a new one otherwise. */
+async function updateRings(job, corners, cropOptions) {
+  const [outline] = decodeRings(cropOptions.rings, job.photo);
+  if (outline && reachesEverySide(outline, corners)) {
+    return cropOptions;
+  }
+  const detection = await detectShapeInside(job, corners);
+  const rings = detection ? encodeRings(job.cv, detection, job.photo) : [];
+  return { ...cropOptions, rings, clipScale: 1 };
+}
+
+/** `cropQuad` is returned unchanged. `previousOptions` are given when handles were moved. */
+export async function createQuadCandidate(job, cropQuad, previousOptions) {
+  const { photo, plane } = job;
+  const corners = convertQuadToPixels(cropQuad, photo);
+  const cropOptions = await updateRings(job, corners, {
+    ...DEFAULT_CROP_OPTIONS,
+    focalLength35mm: photo.focalLength35mm,
+    planePose: plane.pose,
+    ...previousOptions,
+  });
+
+  const [outline] = getClippedRings(corners, cropOptions, photo);
+  const hasMagnetOutline = outline && getCoverage(outline, corners) >= MIN_MAGNET_COVERAGE;
+  const maskMode = previousOptions?.maskMode ?? (hasMagnetOutline ? "outline" : "rectangle");
+  const { focalLength35mm, planePose } = cropOptions;
+  const rectifiedAspectRatio = estimateAspectRatio(
+    corners,
+    { ...photo, focalLength35mm },
+    planePose,
+  );
+  return {
+    outline: outline && maskMode === "outline" ? normalizePoints(outline, photo) : cropQuad,
+    cropQuad,
+    cropOptions: { ...cropOptions, maskMode, rectifiedAspectRatio },
+  };
+}

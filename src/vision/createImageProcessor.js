@@ -1,0 +1,87 @@
+import once from "lodash/once";
+import pLimit from "p-limit";
+import { CUTOUT_LONG_EDGE_PX } from "@/constants/vision";
+import { createQuadCandidate } from "./candidates/createQuadCandidate";
+import { detectCandidates } from "./candidates/detectCandidates";
+import { detectInRegion } from "./candidates/detectInRegion";
+import { createCheckpoint } from "./createCheckpoint";
+import { renderCutout } from "./cutout/renderCutout";
+import { renderDerivatives } from "./cutout/renderDerivatives";
+import { createOpenCv } from "./opencv/createOpenCv";
+
+const UNKNOWN_PLANE = { quads: [], pose: null };
+
+/**
+ * Creates the ImageProcessor that docs/vision.md describes. `loadBackend` runs on first use.
+ * Calls run one at a time, because OpenCV's objects live in one global store.
+ */
+export function createImageProcessor(loadBackend) {
+  const loadOpenCv = once(async () => createOpenCv(await loadBackend()));
+  const enqueueTask = pLimit(1);
+  const passCheckpoint = createCheckpoint();
+  let cachedPhoto = null;
+
+  function runTask(task) {
+    return enqueueTask(async () => {
+      const cv = await loadOpenCv();
+      return cv.runInAsyncScope(() => task(cv));
+    });
+  }
+
+  function clearCachedPhoto() {
+    cachedPhoto?.releaseImage();
+    cachedPhoto = null;
+  }
+
+  async function loadPhoto(cv, name) {
+    if (cachedPhoto?.name !== name) {
+      clearCachedPhoto();
+      const image = await cv.readImage(name, 3);
+      cachedPhoto = { name, image, plane: UNKNOWN_PLANE, releaseImage: cv.retainMatrix(image) };
+    }
+    return cachedPhoto;
+  }
+
+  /** Calls `task` with a job: `{ cv, image, photo, plane, checkpoint }`. */
+  function runPhotoTask({ name, focalLength35mm = null }, task, signal) {
+    return runTask(async (cv) => {
+      const checkpoint = () => passCheckpoint(signal);
+      await checkpoint();
+      const { image, plane } = await loadPhoto(cv, name);
+      await checkpoint();
+      const photo = { width: image.width, height: image.height, focalLength35mm };
+      return task({ cv, image, photo, plane, checkpoint });
+    });
+  }
+
+  async function detectAndCachePlane(job) {
+    const { plane, ...result } = await detectCandidates(job);
+    cachedPhoto.plane = plane;
+    return result;
+  }
+
+  return {
+    detectCandidates: (photo, { signal } = {}) => runPhotoTask(photo, detectAndCachePlane, signal),
+
+    detectInRegion: (photo, region) => runPhotoTask(photo, (job) => detectInRegion(job, region)),
+
+    createQuadCandidate: (photo, cropQuad, cropOptions) =>
+      runPhotoTask(photo, (job) => createQuadCandidate(job, cropQuad, cropOptions)),
+
+    renderCutout: (photo, crop, cutoutName, { maxLongEdge = CUTOUT_LONG_EDGE_PX } = {}) =>
+      runPhotoTask(photo, async (job) => {
+        const cutout = await renderCutout(job, crop, maxLongEdge);
+        await job.checkpoint();
+        await job.cv.writePng(cutoutName, cutout);
+        return { aspectRatio: cutout.width / cutout.height };
+      }),
+
+    renderDerivatives: (cutoutName) =>
+      runTask((cv) => renderDerivatives(cv, cutoutName, passCheckpoint)),
+
+    getPhotoSize: (name) =>
+      runPhotoTask({ name }, ({ photo }) => ({ width: photo.width, height: photo.height })),
+
+    releasePhoto: () => enqueueTask(clearCachedPhoto),
+  };
+}

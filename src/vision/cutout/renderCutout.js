@@ -1,0 +1,41 @@
+import clamp from "lodash/clamp";
+import { chainHomographies, createScaling, createTranslation } from "@/utils/geometry/homography";
+import { getCutoutLayout } from "./getCutoutLayout";
+import { removeFringe } from "./removeFringe";
+import { renderAlpha } from "./renderAlpha";
+
+const MAX_SUPERSAMPLING = 3;
+
+/** Resamples the rectangle `bounds` of the cutout. A small preview averages several samples. */
+function warpColors(cv, image, { cutoutToPhoto, scale }, bounds) {
+  const supersampling = clamp(Math.floor(1 / scale), 1, MAX_SUPERSAMPLING);
+  // OpenCV addresses the centres of pixels, and the layout their corners.
+  const sampleToPhoto = chainHomographies(
+    createTranslation(0.5, 0.5),
+    createScaling(1 / supersampling),
+    createTranslation(bounds.x, bounds.y),
+    cutoutToPhoto,
+    createTranslation(-0.5, -0.5),
+  );
+  const size = { width: bounds.width * supersampling, height: bounds.height * supersampling };
+  // Cubic interpolation keeps detail when enlarging, and only adds aliasing when reducing.
+  const interpolation = scale < 1 ? "linear" : "cubic";
+  const samples = cv.warpPerspective(image, sampleToPhoto, size, { interpolation });
+  return cv.resizeMatrix(samples, bounds, "area");
+}
+
+/** Resolves to the RGBA cutout of `crop`, cropped to the bounds of its alpha. */
+export async function renderCutout({ cv, image, photo, checkpoint }, crop, maxLongEdge) {
+  const layout = getCutoutLayout(crop, photo, maxLongEdge);
+  const fullAlpha = layout.isOpaque
+    ? cv.createFilledMatrix({ ...layout.size, depth: "uint8" }, 255)
+    : renderAlpha(cv, layout.rings, layout.size);
+  const bounds = cv.getMaskBounds(fullAlpha);
+  const alpha = cv.cropMatrix(fullAlpha, bounds);
+  await checkpoint();
+
+  const colors = warpColors(cv, image, layout, bounds);
+  await checkpoint();
+  const cleanColors = layout.isOpaque ? colors : await removeFringe(cv, colors, alpha, checkpoint);
+  return cv.mergeChannels([cleanColors, alpha]);
+}

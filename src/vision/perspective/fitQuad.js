@@ -1,0 +1,98 @@
+import maxBy from "lodash/maxBy";
+import range from "lodash/range";
+import { createLine, getLinePosition, intersectLines } from "@/utils/geometry/line";
+import { getCrossProduct, getDistance, getMeanPoint } from "@/utils/geometry/point";
+import {
+  getPolygonArea,
+  mapEdges,
+  orientClockwise,
+  resamplePolygon,
+} from "@/utils/geometry/polygon";
+import { isConvexQuad } from "@/utils/geometry/quad";
+import { fitSide } from "./fitSide";
+
+const SAMPLE_COUNT = 320;
+const CORNER_SEARCH_PASS_COUNT = 3;
+const MIN_SIDE_POINT_COUNT = 8;
+const FRAME_MARGIN_PX = 2;
+
+// Fractions of the outline's size, the square root of its area.
+const CORNER_MARGIN_RATIO = 0.02;
+const MAX_ROUGHNESS_RATIO = 0.022;
+
+// A rounded corner of radius r lies (√2 − 1) r from the intersection of its two sides.
+const RADIUS_PER_CORNER_GAP = 1 / (Math.SQRT2 - 1);
+const MAX_CORNER_SHARE_OF_SIDE = 0.22;
+const MAX_AREA_MISMATCH = 0.09;
+
+/** The sample indexes from `start` up to but excluding `end`, wrapping around. */
+function getIndexesBetween(start, end) {
+  return range(start, end > start ? end : end + SAMPLE_COUNT).map((index) => index % SAMPLE_COUNT);
+}
+
+/** Splits the samples into four arcs at the vertices of the largest inscribed quad. */
+function splitAtCorners(samples) {
+  const center = getMeanPoint(samples);
+  const farthest = maxBy(range(SAMPLE_COUNT), (index) => getDistance(samples[index], center));
+  const indexes = range(4).map((corner) => (farthest + (corner * SAMPLE_COUNT) / 4) % SAMPLE_COUNT);
+  for (let step = 1; step <= 4 * CORNER_SEARCH_PASS_COUNT; step += 1) {
+    const previous = indexes[(step + 3) % 4];
+    const next = indexes[(step + 1) % 4];
+    indexes[step % 4] = maxBy(getIndexesBetween(previous, next).slice(1), (index) =>
+      getCrossProduct(samples[previous], samples[index], samples[next]),
+    );
+  }
+  return mapEdges(indexes, getIndexesBetween).map((arc) => arc.map((index) => samples[index]));
+}
+
+function isInsideFrame({ x, y }, { width, height }) {
+  return Math.min(x, y, width - x, height - y) > FRAME_MARGIN_PX;
+}
+
+function fitSides(arcs) {
+  if (arcs.some((arc) => arc.length < MIN_SIDE_POINT_COUNT)) {
+    return null;
+  }
+  const sides = arcs.map(fitSide);
+  const corners = sides.map(({ line }, index) => intersectLines(sides.at(index - 1).line, line));
+  return isConvexQuad(corners) ? { corners, sides } : null;
+}
+
+function trimRoundedCorners(arcs, corners, size) {
+  const gaps = corners.map((corner, index) =>
+    Math.min(...[...arcs.at(index - 1), ...arcs[index]].map((point) => getDistance(point, corner))),
+  );
+  // The second largest, because one corner may be chipped or outside the frame.
+  const radius = RADIUS_PER_CORNER_GAP * gaps.sort((first, second) => second - first)[1];
+  return mapEdges(corners, (start, end, index) => {
+    const line = createLine(start, end);
+    const length = getDistance(start, end);
+    const margin = Math.min(radius + CORNER_MARGIN_RATIO * size, MAX_CORNER_SHARE_OF_SIDE * length);
+    return arcs[index].filter(
+      (point) => Math.abs(getLinePosition(line, point) - length / 2) < length / 2 - margin,
+    );
+  });
+}
+
+/**
+ * Fits four lines to `outline` and intersects them, which gives sub-pixel corners even where the
+ * magnet's own are rounded. Returns `{ corners, sides }`, clockwise, where side `index` starts at
+ * corner `index`, or null when four lines do not explain the outline.
+ */
+export function fitQuad(outline, photoSize) {
+  const samples = orientClockwise(resamplePolygon(outline, SAMPLE_COUNT));
+  const area = getPolygonArea(samples);
+  const size = Math.sqrt(area);
+
+  // Where the outline follows the border of the photo, it is not an edge of the magnet.
+  const arcs = splitAtCorners(samples).map((arc) =>
+    arc.filter((point) => isInsideFrame(point, photoSize)),
+  );
+  const initialQuad = fitSides(arcs);
+  const quad = initialQuad && fitSides(trimRoundedCorners(arcs, initialQuad.corners, size));
+  const explainsOutline =
+    quad !== null &&
+    quad.sides.every(({ roughness }) => roughness < MAX_ROUGHNESS_RATIO * size) &&
+    Math.abs(area / getPolygonArea(quad.corners) - 1) < MAX_AREA_MISMATCH;
+  return explainsOutline ? quad : null;
+}
