@@ -33,22 +33,24 @@ function fitSurfaceColor(cv, logImage, surfaceMask) {
   });
 }
 
-export function getColorEvidence(cv, logImage, surfaceMask) {
+export function getColorEvidence(cv, logImage, surfaceMask, levelStep) {
+  const floors = MIN_RESIDUAL_DEVIATIONS.map((floor) => Math.hypot(floor, levelStep * 1));
   return cv.runInScope(() => {
     const surfaceColor = fitSurfaceColor(cv, logImage, surfaceMask);
     const residual = cv.subtractMatrices(
       logImage,
       cv.resizeMatrix(surfaceColor, logImage, "linear"),
     );
-    const samples = trimOutliers(sampleColors(cv, residual, surfaceMask), MIN_RESIDUAL_DEVIATIONS);
-    const whitening = getWhitening(samples, MIN_RESIDUAL_DEVIATIONS);
+    const samples = trimOutliers(sampleColors(cv, residual, surfaceMask), floors);
+    const whitening = getWhitening(samples, floors);
+    whitening[0][0] = Math.max(whitening[0][0], 5);
     const litDistance = cv.getSquareRoot(
       getSquaredNorm(cv, cv.transformChannels(residual, whitening)),
     );
 
     const chromaWhitening = getWhitening(
       samples.map((color) => color.slice(1)),
-      MIN_RESIDUAL_DEVIATIONS.slice(1),
+      floors.slice(1),
     );
     const chroma = cv.transformChannels(residual, [
       [0, 0, 0],

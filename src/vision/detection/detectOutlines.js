@@ -1,12 +1,25 @@
-import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getColorEvidence } from "./colorEvidence";
 import { getEdgeEvidence, getGradients, measureTexture } from "./edgeEvidence";
 import { findSurface } from "./findSurface";
 import { convertToLogColor, getBlackOffsets } from "./logColor";
-import { createFrameMask, sampleColors, scaleSize } from "./matrixHelpers";
+import { createFrameMask, createValueReader, sampleColors, scaleSize } from "./matrixHelpers";
+import { createProfileReader } from "./profiles";
+import { getRidgeMask, proposeRegions } from "./proposeRegions";
+import { refineRing } from "./refineRing";
+import { scoreRegion } from "./scoreRegion";
+import { selectRegions } from "./selectRegions";
 import { getMedianColor } from "./statistics";
 
 const WORKING_LONG_EDGE_PIXELS = 768;
+const LEVELS = [
+  { edge: 4, color: 1000, gap: 2 },
+  { edge: 1000, color: 4, radius: 1 },
+  { edge: 6, color: 5 },
+  { edge: 5, color: 3.5, radius: 7 },
+  { edge: 9, color: 10 },
+  { edge: 15, color: 14 },
+  { edge: 30, color: 25 },
+];
 
 export function detectOutlines(cv, photo, { region, checkpoint }) {
   return cv.runInAsyncScope(async () => {
@@ -16,26 +29,42 @@ export function detectOutlines(cv, photo, { region, checkpoint }) {
     const frameMask = createFrameMask(
       cv,
       working,
-      Math.floor(0.06 * Math.min(working.width, working.height)),
+      Math.floor(0.04 * Math.min(working.width, working.height)),
     );
-    const blackOffsets = getBlackOffsets(getMedianColor(sampleColors(cv, working, frameMask)));
+    const surfaceRgb = getMedianColor(sampleColors(cv, working, frameMask));
+    const blackOffsets = getBlackOffsets(surfaceRgb);
+    const levelStep = 1 / (surfaceRgb[1] + blackOffsets[1]);
     const logImage = convertToLogColor(cv, working, blackOffsets);
     const gradients = getGradients(cv, logImage);
-    const edge = getEdgeEvidence(cv, gradients, measureTexture(cv, gradients, frameMask));
+    const texture = measureTexture(cv, gradients, frameMask, levelStep);
+    const edge = getEdgeEvidence(cv, gradients, texture);
     await checkpoint();
-    const surfaceMask = findSurface(cv, logImage, edge);
-    const { color } = getColorEvidence(cv, logImage, surfaceMask);
-    const mask = cv.compareValues(cv.getMaximum(edge, color), ">", 6);
-    const filled = cv.fillPolygons(mask, cv.findContours(mask));
-    return cv
-      .findContours(cv.applyMorphology(filled, "open", 3))
-      .filter((contour) => getPolygonArea(contour) > 0.002 * mask.width * mask.height)
-      .map((contour) => ({
-        outline: contour.map(({ x, y }) => ({
-          x: (x + 0.5) / scale + (region?.x ?? 0),
-          y: (y + 0.5) / scale + (region?.y ?? 0),
-        })),
-        holes: [],
-      }));
+    const surfaceMask = findSurface(cv, logImage, edge, levelStep);
+    const { color } = getColorEvidence(cv, logImage, surfaceMask, levelStep);
+    const evidence = { edge, color, ridgeMask: getRidgeMask(cv, edge) };
+    const maps = {
+      getEdge: createValueReader(cv, edge),
+      getColor: createValueReader(cv, color),
+      width: edge.width,
+      height: edge.height,
+    };
+    const regions = LEVELS.flatMap((thresholds, level) =>
+      proposeRegions(cv, evidence, thresholds).map((ring) => ({
+        level,
+        ...scoreRegion(ring, maps),
+      })),
+    );
+    const readProfile = createProfileReader(
+      { ...image, pixels: cv.readMatrix(image) },
+      { blackOffsets, ...texture },
+    );
+    const context = { readProfile, getColor: maps.getColor, scale };
+    return selectRegions(regions, maps).map(({ ring }) => ({
+      outline: refineRing(
+        ring.map(({ x, y }) => ({ x: x / scale, y: y / scale })),
+        context,
+      ).map(({ x, y }) => ({ x: x + (region?.x ?? 0), y: y + (region?.y ?? 0) })),
+      holes: [],
+    }));
   });
 }

@@ -22,12 +22,17 @@ function getGrainWhitening(xSamples, ySamples) {
 }
 
 /** Measures the texture of the surface: the spread of `gradients` within `surfaceMask`. */
-export function measureTexture(cv, gradients, surfaceMask) {
+export function measureTexture(cv, gradients, surfaceMask, levelStep) {
+  const floors = MIN_GRADIENT_DEVIATIONS.map((floor, index) =>
+    Math.hypot(floor, levelStep * (index ? 0.35 : 0.2)),
+  );
   const xSamples = sampleColors(cv, gradients.x, surfaceMask);
   const ySamples = sampleColors(cv, gradients.y, surfaceMask);
-  const inliers = trimOutliers([...xSamples, ...ySamples], MIN_GRADIENT_DEVIATIONS);
+  const inliers = trimOutliers([...xSamples, ...ySamples], floors);
   return {
-    colorWhitening: getWhitening(inliers, MIN_GRADIENT_DEVIATIONS),
+    colorWhitening: getWhitening(inliers, floors).map((row, index) =>
+      index ? row : [Math.max(row[0], 25), 0, 0],
+    ),
     grainWhitening: getGrainWhitening(xSamples, ySamples),
   };
 }

@@ -1,10 +1,12 @@
 import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
-import { createFrameMask } from "./matrixHelpers";
+import sumBy from "lodash/sumBy";
+import { getEdgeEvidence, getGradients, measureTexture } from "./edgeEvidence";
+import { createFrameMask, scaleSize } from "./matrixHelpers";
 
-const MAX_SURFACE_EDGE_DEVIATIONS = 5;
-const GAP_RADIUS_PIXELS = 3;
-const MAX_COMPONENT_COUNT = 8;
+const MAX_SURFACE_EDGE_DEVIATIONS = 7;
+const GAP_RADIUS_PIXELS = 2;
+const MAX_COMPONENT_COUNT = 12;
 const MIN_COMPONENT_AREA_RATIO = 0.004;
 const MAX_CHROMA_DIFFERENCE = 0.12;
 const MAX_BRIGHTNESS_DIFFERENCE = 0.8;
@@ -17,12 +19,31 @@ function isSimilarColor(first, second) {
   );
 }
 
+function findSmoothMask(cv, coarseImage, edge, levelStep) {
+  const gradients = getGradients(cv, coarseImage);
+  const frameMask = createFrameMask(
+    cv,
+    coarseImage,
+    Math.ceil(0.05 * Math.min(coarseImage.width, coarseImage.height)),
+  );
+  const coarseEdge = getEdgeEvidence(
+    cv,
+    gradients,
+    measureTexture(cv, gradients, frameMask, levelStep),
+  );
+  const edges = cv.getMaximum(
+    cv.compareValues(coarseEdge, ">", 4),
+    cv.compareValues(cv.resizeMatrix(edge, coarseImage, "area"), ">", MAX_SURFACE_EDGE_DEVIATIONS),
+  );
+  return cv.invertMask(cv.applyMorphology(edges, "dilate", GAP_RADIUS_PIXELS));
+}
+
 /** Returns a mask of pixels that are surely the surface. */
-export function findSurface(cv, logImage, edgeEvidence) {
+export function findSurface(cv, logImage, edge, levelStep) {
   return cv.runInScope(() => {
-    const edges = cv.compareValues(edgeEvidence, ">", MAX_SURFACE_EDGE_DEVIATIONS);
-    const smooth = cv.invertMask(cv.applyMorphology(edges, "dilate", GAP_RADIUS_PIXELS, "square"));
-    const frameMask = createFrameMask(cv, smooth, 2);
+    const coarseImage = cv.resizeMatrix(logImage, scaleSize(logImage, 1 / 4), "area");
+    const smooth = findSmoothMask(cv, coarseImage, edge, levelStep);
+    const frameMask = createFrameMask(cv, smooth, 1);
     const frameArea = cv.countNonZero(frameMask);
     const { labels, components } = cv.labelComponents(smooth);
     const minArea = MIN_COMPONENT_AREA_RATIO * smooth.width * smooth.height;
@@ -34,12 +55,22 @@ export function findSurface(cv, logImage, edgeEvidence) {
       .map(({ label, area }) => {
         const mask = cv.compareValues(labels, "==", label);
         const frameShare = cv.countNonZero(cv.getMinimum(mask, frameMask)) / frameArea;
-        return { mask, area, frameShare, color: cv.getChannelMeans(logImage, mask) };
+        return { mask, area, frameShare, color: cv.getChannelMeans(coarseImage, mask) };
       });
-    if (regions.length === 0) return frameMask;
-    const main = maxBy(regions, ({ area, frameShare }) => area * (frameShare + 0.1));
-    return regions
-      .filter((region) => region.frameShare > 0 && isSimilarColor(region.color, main.color))
-      .reduce((union, { mask }) => cv.getMaximum(union, mask), main.mask);
+    const groups = regions.map((seed) =>
+      regions.filter(
+        (region) =>
+          region === seed || (region.frameShare > 0 && isSimilarColor(region.color, seed.color)),
+      ),
+    );
+    const touching = groups.filter((group) => group.every(({ frameShare }) => frameShare > 0));
+    const best = maxBy(
+      touching,
+      (group) => Math.sqrt(sumBy(group, "area")) * sumBy(group, "frameShare"),
+    );
+    const mask = best
+      ? best.map((region) => region.mask).reduce((union, other) => cv.getMaximum(union, other))
+      : frameMask;
+    return cv.resizeMatrix(mask, logImage, "nearest");
   });
 }

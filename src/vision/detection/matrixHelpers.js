@@ -28,3 +28,14 @@ export function createFrameMask(cv, { width, height }, thickness) {
   const interior = { width: width - 2 * thickness, height: height - 2 * thickness, depth: "uint8" };
   return cv.padMatrix(cv.createFilledMatrix(interior, 0), thickness, { value: 255 });
 }
+
+/** Copies a one-channel matrix out of OpenCV and returns `getValue(x, y)`, clamped to the frame. */
+export function createValueReader(cv, matrix) {
+  const { width, height } = matrix;
+  const values = cv.readMatrix(matrix);
+  return (x, y) => {
+    const column = x < 0 ? 0 : x >= width ? width - 1 : x | 0;
+    const row = y < 0 ? 0 : y >= height ? height - 1 : y | 0;
+    return values[row * width + column];
+  };
+}

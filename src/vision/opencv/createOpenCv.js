@@ -4,6 +4,7 @@ import { createContext } from "./createContext";
 import { createScopeStack } from "./createScopeStack";
 import * as fileOperations from "./fileOperations";
 import * as filterOperations from "./filterOperations";
+import * as floodOperations from "./floodOperations";
 import * as matrixOperations from "./matrixOperations";
 import * as shapeOperations from "./shapeOperations";
 import * as warpOperations from "./warpOperations";
@@ -12,6 +13,7 @@ const OPERATIONS = {
   ...arithmeticOperations,
   ...fileOperations,
   ...filterOperations,
+  ...floodOperations,
   ...matrixOperations,
   ...shapeOperations,
   ...warpOperations,
