@@ -23,3 +23,12 @@ export function getShadowName(cutoutName) {
 export function getSourceName(fileName) {
   return fileName.replace(/^(thumbnail|shadow)\./, "");
 }
+
+/** Returns the names of the image files that a magnet, board or placement references. */
+export function getAssetNames(record) {
+  if (record.deleted) {
+    return [];
+  }
+  const backgroundPath = record.backgroundType === "photo" ? record.backgroundRef : null;
+  return [record.cutoutPath, record.originalPath, backgroundPath].filter(Boolean);
+}

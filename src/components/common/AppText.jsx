@@ -1,0 +1,14 @@
+import { Text } from "react-native";
+import { useAppTheme } from "@/contexts/AppThemeContext";
+
+/** `variant` names one of TEXT_VARIANTS and `color` a colour token. */
+export function AppText({ variant = "body", color = "onSurface", align, style, ...textProps }) {
+  const { colors, typography } = useAppTheme();
+
+  return (
+    <Text
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

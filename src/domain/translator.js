@@ -1,0 +1,34 @@
+import { I18n } from "i18n-js";
+import memoize from "lodash/memoize";
+import once from "lodash/once";
+import { LOCALES } from "@/constants/locales";
+
+// Creating an Intl formatter is slow on Hermes, so each is created once, when first used.
+function createDateFormatter(language, options) {
+  const getFormat = once(() => new Intl.DateTimeFormat(language, options));
+  return (date) => getFormat().format(date);
+}
+
+// Formatting in UTC keeps the day the same when the phone changes time zone while the app runs.
+function createCalendarFormatter(language, options) {
+  const format = createDateFormatter(language, { ...options, year: "numeric", timeZone: "UTC" });
+  return (calendarDate) => format(new Date(calendarDate));
+}
+
+function createTranslator(language) {
+  const i18n = new I18n(LOCALES, { locale: language, enableFallback: true });
+  const t = (key, values) => i18n.t(key, values);
+  return {
+    language,
+    t,
+    translateError: (error, defaultValue = t("errors.unknown")) =>
+      t(`errors.${error.code}`, { defaultValue }),
+    formatLongDate: createCalendarFormatter(language, { month: "long", day: "numeric" }),
+    formatShortDate: createCalendarFormatter(language, { month: "short", day: "numeric" }),
+    formatMonth: createCalendarFormatter(language, { month: "long" }),
+    formatTime: createDateFormatter(language, { hour: "numeric", minute: "2-digit" }),
+  };
+}
+
+/** Returns the text functions for `language`. `formatTime` takes a Date, the others calendar dates. */
+export const getTranslator = memoize(createTranslator);

@@ -1,0 +1,12 @@
+import { useEffect } from "react";
+import { useServices } from "@/contexts/ServicesContext";
+
+/** Starts the work that runs for as long as the app does, whichever screen is open. */
+export function useBackgroundTasks() {
+  const { assets, derivatives } = useServices();
+
+  useEffect(() => {
+    // Both run again at the next launch, so a failure needs no message.
+    Promise.allSettled([assets.removeOrphans(), derivatives.generateMissing()]);
+  }, [assets, derivatives]);
+}

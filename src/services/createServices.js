@@ -1,0 +1,31 @@
+import { createDatabase } from "@/repositories/database";
+import { getMetadata } from "@/repositories/metadata";
+import { createAssetService } from "./assets";
+import { createBoardService } from "./boards";
+import { createCollectionService } from "./collection";
+import { createDerivativeService } from "./derivatives";
+import { createMagnetService } from "./magnets";
+import { createSettingsService } from "./settings";
+
+/** Opens the stored data and builds every service on `adapters`. */
+export async function createServices(adapters, { deviceLanguage = "en", getTime = Date.now } = {}) {
+  const { assetStore, imageProcessor, settingsStorage } = adapters;
+  const settings = await createSettingsService({ settingsStorage, deviceLanguage });
+  const database = await createDatabase(await adapters.openDatabase());
+  const deviceId = await database.runQuery((connection) => getMetadata(connection, "deviceId"));
+
+  const assets = createAssetService({ database, assetStore });
+  const collection = createCollectionService({ database, assets, deviceId, getTime });
+  const derivatives = createDerivativeService({ collection, assetStore, imageProcessor });
+  const magnets = createMagnetService({ collection, derivatives, settings });
+  const boards = createBoardService({ collection, settings });
+
+  return {
+    settings,
+    assets,
+    collection,
+    derivatives,
+    magnets,
+    boards,
+  };
+}

@@ -1,0 +1,47 @@
+import noop from "lodash/noop";
+import uniq from "lodash/uniq";
+import pLimit from "p-limit";
+import pMap from "p-map";
+import { getShadowName, getThumbnailName } from "@/domain/assetNames";
+
+/** Thumbnails, shadows and hit masks. A stored hit mask means that all three are ready. */
+export function createDerivativeService({ collection, assetStore, imageProcessor }) {
+  const enqueue = pLimit(1);
+
+  async function renderHitMask(cutoutPath) {
+    const { hitMask } = await imageProcessor.renderDerivatives(cutoutPath);
+    return { cutoutPath, hitMask };
+  }
+
+  /** Writes the derived files and returns the hit masks, for `unitOfWork.saveHitMasks`. */
+  function renderDerivatives(cutoutPaths) {
+    return pMap(uniq(cutoutPaths), renderHitMask, { concurrency: 1 });
+  }
+
+  async function generateDerivatives(cutoutPath) {
+    const hitMasks = await renderDerivatives([cutoutPath]);
+    await collection.commitChanges((unitOfWork) => unitOfWork.saveHitMasks(hitMasks));
+  }
+
+  async function findIncompleteCutouts() {
+    const records = await collection.loadCollection();
+    const fileNames = new Set(await assetStore.listNames());
+    const maskedPaths = new Set(records.hitMask.map(({ cutoutPath }) => cutoutPath));
+    const isComplete = (cutoutPath) =>
+      maskedPaths.has(cutoutPath) &&
+      fileNames.has(getThumbnailName(cutoutPath)) &&
+      fileNames.has(getShadowName(cutoutPath));
+    return uniq(records.magnet.map(({ cutoutPath }) => cutoutPath)).filter(
+      (cutoutPath) => fileNames.has(cutoutPath) && !isComplete(cutoutPath),
+    );
+  }
+
+  async function generateMissing() {
+    for (const cutoutPath of await findIncompleteCutouts()) {
+      // A cutout that fails keeps its placeholder until the next call and must not block the rest.
+      await generateDerivatives(cutoutPath).catch(noop);
+    }
+  }
+
+  return { renderDerivatives, generateDerivatives, generateMissing: () => enqueue(generateMissing) };
+}

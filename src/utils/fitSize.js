@@ -1,0 +1,5 @@
+/** Returns the largest size of `aspectRatio` (width over height) inside `maxWidth` × `maxHeight`. */
+export function fitSize(aspectRatio, maxWidth, maxHeight = maxWidth) {
+  const width = Math.min(maxWidth, maxHeight * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
