@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -10,3 +11,4 @@ jest.mock(
 );
 
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });

@@ -29,7 +29,10 @@ function getMaterialColors(colors) {
     onErrorContainer: colors.error,
     shadow: "#000000",
     backdrop: colors.scrim,
-    elevation: { ...mapValues(MD3LightTheme.colors.elevation, () => surface), level0: "transparent" },
+    elevation: {
+      ...mapValues(MD3LightTheme.colors.elevation, () => surface),
+      level0: "transparent",
+    },
   };
 }
 

@@ -35,7 +35,11 @@ export function RootNavigator() {
             <Stack.Screen name="Adjust" component={AdjustScreen} options={NO_SWIPE_BACK} />
             <Stack.Screen name="MagnetDetail" component={MagnetDetailScreen} />
             <Stack.Screen name="MagnetEdit" component={MagnetEditScreen} options={SLIDE_UP} />
-            <Stack.Screen name="BoardEditor" component={BoardEditorScreen} options={NO_SWIPE_BACK} />
+            <Stack.Screen
+              name="BoardEditor"
+              component={BoardEditorScreen}
+              options={NO_SWIPE_BACK}
+            />
             <Stack.Screen name="Upgrade" component={UpgradeScreen} options={SLIDE_UP} />
           </>
         ) : (

@@ -43,5 +43,9 @@ export function createDerivativeService({ collection, assetStore, imageProcessor
     }
   }
 
-  return { renderDerivatives, generateDerivatives, generateMissing: () => enqueue(generateMissing) };
+  return {
+    renderDerivatives,
+    generateDerivatives,
+    generateMissing: () => enqueue(generateMissing),
+  };
 }

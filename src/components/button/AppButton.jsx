@@ -13,7 +13,15 @@ const VARIANT_COLORS = {
   text: { fill: null, content: "primary" },
 };
 
-export function AppButton({ label, icon, variant = "filled", isLoading, disabled, style, onPress }) {
+export function AppButton({
+  label,
+  icon,
+  variant = "filled",
+  isLoading,
+  disabled,
+  style,
+  onPress,
+}) {
   const { colors } = useAppTheme();
   const { fill, content } = VARIANT_COLORS[variant];
 

@@ -6,7 +6,16 @@ import { AppText } from "./AppText";
 import { IconBadge } from "./IconBadge";
 
 /** A row of a card or a sheet. It is a button when it has `onPress`. */
-export function ListRow({ icon, tone, leading, title, subtitle, trailing, hasChevron, ...rowProps }) {
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  hasChevron,
+  ...rowProps
+}) {
   const Container = rowProps.onPress ? AppPressable : View;
 
   return (

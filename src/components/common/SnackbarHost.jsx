@@ -16,16 +16,18 @@ export function SnackbarHost() {
   }
   // A new key mounts the portal again, above any sheet or dialog that is open.
   return (
-    <Portal key={showCount}><Snackbar
-      visible
-      action={action}
-      duration={DURATION_MS}
-      onDismiss={hideSnackbarMessage}
-      wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
-      style={!action && styles.passive}
-    >
-      {message}
-    </Snackbar></Portal>
+    <Portal key={showCount}>
+      <Snackbar
+        visible
+        action={action}
+        duration={DURATION_MS}
+        onDismiss={hideSnackbarMessage}
+        wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
+        style={!action && styles.passive}
+      >
+        {message}
+      </Snackbar>
+    </Portal>
   );
 }
 

@@ -46,7 +46,9 @@ export function ConfirmDialog({
           style={!isVisible && styles.closing}
           contentContainerStyle={styles.content}
         >
-          {icon && <IconBadge icon={icon} size="large" tone={isDestructive ? "error" : "primary"} />}
+          {icon && (
+            <IconBadge icon={icon} size="large" tone={isDestructive ? "error" : "primary"} />
+          )}
           <AppText role="heading" variant="header" align="center">
             {title}
           </AppText>

@@ -1,0 +1,22 @@
+import { create } from "zustand";
+
+/**
+ * The stand-ins' switches. One with `options` is a choice that starts at its first option; any
+ * other is a flag. URL parameters set them too: `?offline&diskFull`.
+ */
+export const SWITCH_DEFINITIONS = [
+  { group: "Phone", name: "offline", label: "Offline" },
+  { group: "Phone", name: "diskFull", label: "Storage full" },
+  { group: "Phone", name: "databaseFailure", label: "Database fails to open" },
+];
+
+function readSwitches(urlParameters) {
+  return Object.fromEntries(
+    SWITCH_DEFINITIONS.map(({ name, options }) => [
+      name,
+      options ? (urlParameters.get(name) ?? options[0]) : urlParameters.has(name),
+    ]),
+  );
+}
+
+export const useSwitches = create(() => readSwitches(new URLSearchParams(window.location.search)));

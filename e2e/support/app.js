@@ -1,0 +1,35 @@
+const START_TIMEOUT_MS = 90_000;
+
+function waitForFirstScreen(page) {
+  return page.getByRole("heading").first().waitFor({ timeout: START_TIMEOUT_MS });
+}
+
+/** `parameters` are switches and seed options, such as `{ magnets: 16, offline: true }`. */
+export async function openApp(page, parameters = {}) {
+  await page.goto(`/?${new URLSearchParams(parameters)}`);
+  await waitForFirstScreen(page);
+}
+
+export async function restartApp(page) {
+  await page.reload();
+  await waitForFirstScreen(page);
+}
+
+export function tapControl(page, name, role = "button") {
+  return page.getByRole(role, { name, exact: true }).tap();
+}
+
+export function openTab(page, name) {
+  return tapControl(page, name, "tab");
+}
+
+export function setSwitches(page, switches) {
+  return page.evaluate((values) => window.lodestonePreview.setSwitches(values), switches);
+}
+
+export function queryRows(page, sql) {
+  return page.evaluate(async (statement) => {
+    const connection = await window.lodestonePreview.adapters.openDatabase();
+    return connection.getAllAsync(statement);
+  }, sql);
+}

@@ -1,0 +1,29 @@
+import { screen } from "@testing-library/react-native";
+import { createTestAdapters } from "../test/createTestAdapters";
+import { pressControl, renderApp } from "../test/renderApp";
+
+test("a first launch opens Onboarding", async () => {
+  await renderApp(createTestAdapters());
+
+  expect(screen.getByRole("button", { name: "Start fresh" })).toBeOnTheScreen();
+});
+
+test("Retry starts the app after the database failed to open", async () => {
+  const adapters = createTestAdapters();
+  const openDatabase = jest.fn(adapters.openDatabase).mockRejectedValueOnce(new Error("I/O error"));
+  await renderApp({ ...adapters, openDatabase });
+
+  await pressControl("Retry");
+
+  expect(await screen.findByRole("button", { name: "Start fresh" })).toBeOnTheScreen();
+});
+
+test("a database from a later release asks for an update", async () => {
+  const adapters = createTestAdapters();
+  const connection = await adapters.openDatabase();
+  await connection.execAsync("PRAGMA user_version = 99");
+
+  await renderApp(adapters);
+
+  expect(screen.getByText(/Update the app to open it/)).toBeOnTheScreen();
+});

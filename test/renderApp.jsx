@@ -1,0 +1,24 @@
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { App } from "@/App";
+import { hideSnackbarMessage } from "@/stores/snackbarStore";
+
+/** Renders the whole app on `adapters`, as at launch, and waits for its first screen. */
+export async function renderApp(adapters) {
+  hideSnackbarMessage();
+  render(<App adapters={adapters} />);
+  await screen.findAllByRole("heading");
+}
+
+/** Renders the app on the data of `services`, past onboarding. */
+export async function renderOnboardedApp(services) {
+  await services.settings.updateSettings({ onboardingCompleted: true });
+  await renderApp(services.adapters);
+}
+
+export async function pressControl(name, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function openTab(name) {
+  await userEvent.press(await screen.findByLabelText(name));
+}
