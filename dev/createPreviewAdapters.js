@@ -3,6 +3,7 @@ import once from "lodash/once";
 import { openDatabase } from "@/adapters/database";
 import { createBrowserAssetStore } from "./browserAssetStore";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
+import { createPreviewBilling } from "./preview/createPreviewBilling";
 import { useSwitches } from "./preview/switches";
 
 // The seed, the app and the reset share one connection.
@@ -30,5 +31,6 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    billing: createPreviewBilling(),
   };
 }

@@ -1,6 +1,7 @@
 import once from "lodash/once";
 import { createFakeImageProcessor } from "../dev/fakeImageProcessor";
 import { createFakeNetworkMonitor } from "../dev/fakeNetworkMonitor";
+import { createFakeBilling } from "./fakeBilling";
 import { createMemoryAssetStore } from "./memoryAssetStore";
 import { openSqlJsConnection } from "./sqlJsConnection";
 
@@ -21,6 +22,7 @@ export function createTestAdapters(overrides = {}) {
     settingsStorage: createMemorySettingsStorage(),
     networkMonitor: createFakeNetworkMonitor(),
     imageProcessor: createFakeImageProcessor(assetStore),
+    billing: createFakeBilling(),
     ...overrides,
   };
 }

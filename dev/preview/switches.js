@@ -8,6 +8,21 @@ export const SWITCH_DEFINITIONS = [
   { group: "Phone", name: "offline", label: "Offline" },
   { group: "Phone", name: "diskFull", label: "Storage full" },
   { group: "Phone", name: "databaseFailure", label: "Database fails to open" },
+  {
+    group: "Store",
+    name: "purchaseOutcome",
+    label: "Outcome",
+    options: ["success", "cancelled", "failed", "pending", "timeout"],
+  },
+  {
+    group: "Store",
+    name: "purchaseEvent",
+    label: "Later event",
+    options: ["none", "approved", "refunded"],
+  },
+  { group: "Store", name: "purchaseOwned", label: "Bought on another phone" },
+  { group: "Store", name: "storeUnreachable", label: "Store unreachable" },
+  { group: "Store", name: "slowStore", label: "Slow store" },
 ];
 
 function readSwitches(urlParameters) {

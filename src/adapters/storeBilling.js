@@ -6,8 +6,14 @@ function getCollectorPurchases(transactions) {
     .map(({ id, state, isFinished }) => ({ receiptId: id, state, isFinished }));
 }
 
-function findReceiptId(purchases) {
-  return purchases.find(({ state }) => state === "purchased")?.receiptId ?? null;
+/** Returns the result that `purchases` amount to, or `emptyStatus` if none is valid or pending. */
+function createResult(purchases, emptyStatus) {
+  const validPurchase = purchases.find(({ state }) => state === "purchased");
+  if (validPurchase) {
+    return { status: "success", receiptId: validPurchase.receiptId };
+  }
+  const isPending = purchases.some(({ state }) => state === "pending");
+  return { status: isPending ? "pending" : emptyStatus, receiptId: null };
 }
 
 /**
@@ -34,24 +40,19 @@ export function createStoreBilling(nativeModule) {
       }
       const purchases =
         outcome === "alreadyOwned" ? await listPurchases() : getCollectorPurchases(transactions);
-      const receiptId = findReceiptId(purchases);
-      if (receiptId) {
-        return { status: "success", receiptId };
-      }
-      const isPending = purchases.some(({ state }) => state === "pending");
-      return { status: isPending ? "pending" : "failed", receiptId: null };
+      return createResult(purchases, "failed");
     },
 
     async restore() {
       if (!(await nativeModule.syncTransactions())) {
         return { status: "cancelled", receiptId: null };
       }
-      return { status: "success", receiptId: findReceiptId(await listPurchases()) };
+      return createResult(await listPurchases(), "success");
     },
 
     addPurchaseListener(listener) {
       const subscription = nativeModule.addListener("onTransaction", (transaction) =>
-        Promise.all(getCollectorPurchases([transaction]).map((purchase) => listener(purchase))),
+        getCollectorPurchases([transaction]).forEach((purchase) => listener(purchase)),
       );
       return () => subscription.remove();
     },

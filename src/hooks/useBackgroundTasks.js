@@ -1,9 +1,11 @@
 import { useEffect } from "react";
 import { useServices } from "@/contexts/ServicesContext";
+import { usePurchaseWatcher } from "./upgrade/usePurchaseWatcher";
 
 /** Starts the work that runs for as long as the app does, whichever screen is open. */
 export function useBackgroundTasks() {
   const { assets, derivatives } = useServices();
+  usePurchaseWatcher();
 
   useEffect(() => {
     // Both run again at the next launch, so a failure needs no message.

@@ -3,6 +3,7 @@ import { AppText } from "@/components/common/AppText";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { DisplaySection } from "@/components/settings/DisplaySection";
+import { PurchaseSection } from "@/components/settings/PurchaseSection";
 import { SPACING } from "@/constants/theme";
 import { useTranslation } from "@/hooks/useTranslation";
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title={t("tabs.settings")} />
       <ScrollView contentContainerStyle={styles.content}>
+        <PurchaseSection />
         <DisplaySection />
         <AppText variant="footnote" color="onSurfaceVariant" align="center" style={styles.privacy}>
           {t("settings.privacy")}

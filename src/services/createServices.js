@@ -5,6 +5,7 @@ import { createBoardService } from "./boards";
 import { createCollectionService } from "./collection";
 import { createDerivativeService } from "./derivatives";
 import { createMagnetService } from "./magnets";
+import { createPurchaseService } from "./purchases";
 import { createSettingsService } from "./settings";
 
 /** Opens the stored data and builds every service on `adapters`. */
@@ -19,6 +20,7 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
   const derivatives = createDerivativeService({ collection, assetStore, imageProcessor });
   const magnets = createMagnetService({ collection, derivatives, settings });
   const boards = createBoardService({ collection, settings });
+  const purchases = createPurchaseService({ ...adapters, settings });
 
   return {
     settings,
@@ -27,5 +29,6 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
     derivatives,
     magnets,
     boards,
+    purchases,
   };
 }

@@ -1,0 +1,54 @@
+import { AppButton } from "@/components/button/AppButton";
+import { AppText } from "@/components/common/AppText";
+import { COMPACT_FONT_SCALE } from "@/constants/theme";
+import { useCollectorPrice } from "@/hooks/upgrade/useCollectorPrice";
+import { useTranslation } from "@/hooks/useTranslation";
+import { PurchaseNotice } from "./PurchaseNotice";
+
+const PRICE_NOTICES = { offline: "offline", failed: "priceUnavailable" };
+const BUY_LABELS = {
+  loading: "upgrade.loadingPrice",
+  success: "upgrade.buy",
+  offline: "upgrade.priceUnavailable",
+  failed: "upgrade.priceUnavailable",
+};
+
+export function PurchaseActions({ runningAction, outcome, runAction }) {
+  const { t } = useTranslation();
+  const { priceStatus, price, reloadPrice } = useCollectorPrice();
+  const priceNotice = PRICE_NOTICES[priceStatus];
+  // The price follows the connection, so its offline notice goes away when the connection returns.
+  const notice = outcome && outcome !== "offline" ? outcome : priceNotice;
+  const isBuying = runningAction === "buy";
+  const isRestoring = runningAction === "restore";
+
+  return (
+    <>
+      {notice ? (
+        <PurchaseNotice kind={notice} onRetry={priceNotice && reloadPrice} />
+      ) : (
+        <AppText
+          variant="footnote"
+          color="onSurfaceVariant"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {t("upgrade.terms")}
+        </AppText>
+      )}
+      <AppButton
+        label={t(isBuying ? "upgrade.purchasing" : BUY_LABELS[priceStatus], { price })}
+        isLoading={isBuying || priceStatus === "loading"}
+        disabled={isRestoring || priceStatus !== "success"}
+        onPress={() => runAction("buy")}
+      />
+      <AppButton
+        variant="text"
+        label={t(isRestoring ? "upgrade.restoring" : "upgrade.restore")}
+        isLoading={isRestoring}
+        disabled={isBuying || priceStatus === "offline"}
+        onPress={() => runAction("restore")}
+      />
+    </>
+  );
+}
