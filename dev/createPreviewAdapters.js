@@ -2,8 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import once from "lodash/once";
 import { openDatabase } from "@/adapters/database";
 import { createBrowserAssetStore } from "./browserAssetStore";
+import { createFakeCloudStore } from "./fakeCloudStore";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
 import { createPreviewBilling } from "./preview/createPreviewBilling";
+import { getCloudOptions } from "./preview/cloudSwitches";
 import { useSwitches } from "./preview/switches";
 
 // The seed, the app and the reset share one connection.
@@ -19,9 +21,11 @@ async function openPreviewDatabase() {
 export async function createPreviewAdapters() {
   const assetStore = await createBrowserAssetStore();
   const networkMonitor = createFakeNetworkMonitor();
+  const cloudStore = createFakeCloudStore();
 
   function applySwitches(switches) {
     networkMonitor.setOnline(!switches.offline);
+    cloudStore.configure(getCloudOptions(switches));
   }
   applySwitches(useSwitches.getState());
   useSwitches.subscribe(applySwitches);
@@ -31,6 +35,7 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    cloudStore,
     billing: createPreviewBilling(),
   };
 }

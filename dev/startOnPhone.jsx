@@ -2,11 +2,13 @@ import { registerRootComponent } from "expo";
 import { createPhoneAdapters } from "@/adapters/createPhoneAdapters";
 import { App } from "@/App";
 import { createFakeBilling } from "../test/fakeBilling";
+import { createFakeCloudStore } from "./fakeCloudStore";
 
 /** Runs the app on the phone's own adapters, with no real cloud account or purchase. */
 export function startOnPhone() {
   const adapters = {
     ...createPhoneAdapters(),
+    cloudStore: createFakeCloudStore(),
     billing: createFakeBilling(),
   };
   registerRootComponent(() => <App adapters={adapters} />);

@@ -1,4 +1,5 @@
 import once from "lodash/once";
+import { createFakeCloudStore } from "../dev/fakeCloudStore";
 import { createFakeImageProcessor } from "../dev/fakeImageProcessor";
 import { createFakeNetworkMonitor } from "../dev/fakeNetworkMonitor";
 import { createFakeBilling } from "./fakeBilling";
@@ -21,6 +22,7 @@ export function createTestAdapters(overrides = {}) {
     assetStore,
     settingsStorage: createMemorySettingsStorage(),
     networkMonitor: createFakeNetworkMonitor(),
+    cloudStore: createFakeCloudStore(),
     imageProcessor: createFakeImageProcessor(assetStore),
     billing: createFakeBilling(),
     ...overrides,

@@ -9,6 +9,20 @@ export const SWITCH_DEFINITIONS = [
   { group: "Phone", name: "diskFull", label: "Storage full" },
   { group: "Phone", name: "databaseFailure", label: "Database fails to open" },
   {
+    group: "Cloud",
+    name: "cloudAccount",
+    label: "Account",
+    options: ["default", "none", "different"],
+  },
+  {
+    group: "Cloud",
+    name: "cloudReply",
+    label: "Reply",
+    options: ["success", "refusal", "timeout", "full"],
+  },
+  { group: "Cloud", name: "emptyCloud", label: "Empty" },
+  { group: "Cloud", name: "slowCloud", label: "Slow" },
+  {
     group: "Store",
     name: "purchaseOutcome",
     label: "Outcome",
