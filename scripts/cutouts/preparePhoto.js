@@ -1,4 +1,4 @@
-import exifr from "exifr";
+import { parse as parseExif } from "exifr";
 import sharp from "sharp";
 import { PHOTO_LONG_EDGE_PX } from "@/constants/limits";
 import { AppError } from "@/domain/AppError";
@@ -9,7 +9,7 @@ const MAX_PIXEL_COUNT = 210e6;
 /** `exif` is a TIFF block, after an "Exif" header in some formats. */
 async function readFocalLength(exif) {
   const tiff = exif.subarray(exif.toString("latin1").search(/II|MM/));
-  const tags = await exifr.parse(tiff, ["FocalLengthIn35mmFormat"]).catch(() => null);
+  const tags = await parseExif(tiff, ["FocalLengthIn35mmFormat"]).catch(() => null);
   return tags?.FocalLengthIn35mmFormat || null;
 }
 

@@ -9,7 +9,7 @@ import { renderCutout } from "./cutout/renderCutout";
 import { renderDerivatives } from "./cutout/renderDerivatives";
 import { createOpenCv } from "./opencv/createOpenCv";
 
-const UNKNOWN_PLANE = { quads: [], pose: null };
+const UNKNOWN_PLANE = { shapes: [], pose: null };
 
 /**
  * Creates the ImageProcessor that docs/vision.md describes. `loadBackend` runs on first use.

@@ -22,24 +22,23 @@ function reachesEverySide(outline, corners) {
 }
 
 /** Keeps the previous outline while it still fills the quad, and detects a new one otherwise. */
-async function updateRings(job, corners, cropOptions) {
+async function updateOutline(job, corners, cropOptions) {
   const [outline] = decodeRings(cropOptions.rings, job.photo);
   if (outline && reachesEverySide(outline, corners)) {
     return cropOptions;
   }
-  const detection = await detectShapeInside(job, corners);
-  const rings = detection ? encodeRings(job.cv, detection, job.photo) : [];
-  return { ...cropOptions, rings, clipScale: 1 };
+  const { shape, pose } = await detectShapeInside(job, corners);
+  const rings = shape ? encodeRings(job.cv, shape, job.photo) : [];
+  return { ...cropOptions, rings, clipScale: 1, planePose: cropOptions.planePose ?? pose };
 }
 
 /** `cropQuad` is returned unchanged. `previousOptions` are given when handles were moved. */
 export async function createQuadCandidate(job, cropQuad, previousOptions) {
-  const { photo, plane } = job;
+  const { photo } = job;
   const corners = convertQuadToPixels(cropQuad, photo);
-  const cropOptions = await updateRings(job, corners, {
+  const cropOptions = await updateOutline(job, corners, {
     ...DEFAULT_CROP_OPTIONS,
     focalLength35mm: photo.focalLength35mm,
-    planePose: plane.pose,
     ...previousOptions,
   });
 

@@ -7,7 +7,7 @@ import { fitQuad } from "../perspective/fitQuad";
 import { createCandidate } from "./createCandidate";
 import { sortInReadingOrder } from "./sortInReadingOrder";
 
-/** Also returns `plane`, the photo's `{ quads, pose }`, for candidates that are added by hand. */
+/** Also returns `plane`, the photo's `{ shapes, pose }`, for candidates that are added by hand. */
 export async function detectCandidates({ cv, image, photo, checkpoint }) {
   const detections = await detectOutlines(cv, image, { checkpoint });
   const isTruncated = detections.length > MAX_CANDIDATE_COUNT;
@@ -20,13 +20,12 @@ export async function detectCandidates({ cv, image, photo, checkpoint }) {
     await checkpoint();
     shapes.push({ ...detection, quad: fitQuad(detection.outline, photo) });
   }
-  const quads = shapes.map(({ quad }) => quad).filter(Boolean);
-  const pose = await estimatePlanePose(quads, photo, checkpoint);
+  const pose = await estimatePlanePose(shapes, photo, checkpoint);
 
   const candidates = [];
   for (const shape of shapes) {
     await checkpoint();
     candidates.push(createCandidate(cv, shape, pose, photo));
   }
-  return { candidates: sortInReadingOrder(candidates), isTruncated, plane: { quads, pose } };
+  return { candidates: sortInReadingOrder(candidates), isTruncated, plane: { shapes, pose } };
 }

@@ -2,8 +2,11 @@ import clamp from "lodash/clamp";
 import maxBy from "lodash/maxBy";
 import { MIN_OPAQUE_SHARE } from "@/constants/vision";
 import { clipPolygon } from "@/utils/geometry/clipPolygon";
-import { getBoundingBox, getPolygonArea } from "@/utils/geometry/polygon";
+import { getMeanPoint } from "@/utils/geometry/point";
+import { getBoundingBox, getPolygonArea, isPointInPolygon } from "@/utils/geometry/polygon";
 import { detectOutlines } from "../detection/detectOutlines";
+import { estimatePlanePose } from "../perspective/estimatePlanePose";
+import { fitQuad } from "../perspective/fitQuad";
 
 // A selection is often tight or cuts a corner, and detection needs some surface around the magnet.
 const MARGIN_RATIO = 0.1;
@@ -24,10 +27,22 @@ function getSearchRegion(corners, photo) {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/** Resolves to the `{ outline, holes }` that covers the most of the quad `corners`, or to null. */
-export async function detectShapeInside({ cv, image, photo, checkpoint }, corners) {
+/**
+ * Resolves to the `shape` that covers the most of the quad `corners`, and the `pose` that it and
+ * the photo's other magnets give. Either may be null.
+ */
+export async function detectShapeInside({ cv, image, photo, plane, checkpoint }, corners) {
   const region = getSearchRegion(corners, photo);
   const detections = await detectOutlines(cv, image, { region, checkpoint });
-  const best = maxBy(detections, ({ outline }) => getCoverage(outline, corners));
-  return best && getCoverage(best.outline, corners) >= MIN_OPAQUE_SHARE ? best : null;
+  const detection = maxBy(detections, ({ outline }) => getCoverage(outline, corners));
+  if (!detection || getCoverage(detection.outline, corners) < MIN_OPAQUE_SHARE) {
+    return { shape: null, pose: plane.pose };
+  }
+
+  await checkpoint();
+  const shape = { ...detection, quad: fitQuad(detection.outline, photo) };
+  const neighbors = plane.shapes.filter(
+    ({ outline }) => !isPointInPolygon(getMeanPoint(outline), corners),
+  );
+  return { shape, pose: await estimatePlanePose([...neighbors, shape], photo, checkpoint) };
 }

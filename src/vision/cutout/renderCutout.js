@@ -25,12 +25,18 @@ function warpColors(cv, image, { cutoutToPhoto, scale }, bounds) {
 }
 
 /** Resolves to the RGBA cutout of `crop`, cropped to the bounds of its alpha. */
-export async function renderCutout({ cv, image, photo, checkpoint }, crop, maxLongEdge) {
+export async function renderCutout(job, crop, maxLongEdge) {
+  const { cv, image, photo, checkpoint } = job;
   const layout = getCutoutLayout(crop, photo, maxLongEdge);
   const fullAlpha = layout.isOpaque
     ? cv.createFilledMatrix({ ...layout.size, depth: "uint8" }, 255)
     : renderAlpha(cv, layout.rings, layout.size);
   const bounds = cv.getMaskBounds(fullAlpha);
+  if (bounds.width === 0) {
+    // The outline is thinner than a pixel at this size.
+    const cropOptions = { ...crop.cropOptions, maskMode: "rectangle" };
+    return renderCutout(job, { ...crop, cropOptions }, maxLongEdge);
+  }
   const alpha = cv.cropMatrix(fullAlpha, bounds);
   await checkpoint();
 

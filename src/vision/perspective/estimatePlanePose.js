@@ -1,6 +1,9 @@
 import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
+import { fitEllipse } from "@/utils/geometry/ellipse";
+import { transformPoints } from "@/utils/geometry/homography";
+import { resamplePolygon } from "@/utils/geometry/polygon";
 import { getPhotoToPlane, getVanishingPose } from "./camera";
 import { getCameraPrior, UNKNOWN_CAMERA_PRIOR } from "./posePrior";
 import { isRectangle } from "./rectangularity";
@@ -12,6 +15,11 @@ const COMMON_FOCAL_LENGTHS_35MM = [26, 48, 77];
 
 // A photo that was cropped in an editor keeps an EXIF focal length that no longer applies.
 const WRONG_EXIF_COST = 5;
+
+const CIRCLE_SAMPLE_COUNT = 64;
+const MAX_CIRCLE_ERROR = 0.012;
+const MAX_CIRCLE_AXIS_RATIO = 1.04;
+const MIN_STRETCHED_AXIS_RATIO = 1.1;
 
 async function findBestPose(problem, checkpoint) {
   const { quads, prior, photoSize } = problem;
@@ -33,18 +41,38 @@ async function findBestPose(problem, checkpoint) {
   );
 }
 
+/** Whether `outline` is a circle in the photo that the front view would stretch. */
+function isStretchedCircle(outline, photoToPlane) {
+  const samples = resamplePolygon(outline, CIRCLE_SAMPLE_COUNT);
+  const { error, axisRatio } = fitEllipse(samples);
+  return (
+    error < MAX_CIRCLE_ERROR &&
+    axisRatio < MAX_CIRCLE_AXIS_RATIO &&
+    fitEllipse(transformPoints(photoToPlane, samples)).axisRatio > MIN_STRETCHED_AXIS_RATIO
+  );
+}
+
+/** One quad alone may be a trapezoid seen from the front, which a round neighbour reveals. */
+function isTrustworthy(photoToPlane, quads, shapes) {
+  const rectangleCount = quads.filter((quad) => isRectangle(quad, photoToPlane)).length;
+  return rectangleCount === 1
+    ? !shapes.some(({ outline }) => isStretchedCircle(outline, photoToPlane))
+    : rectangleCount > 1;
+}
+
 /**
- * Finds the one pose of the surface that turns the most `quads` into rectangles. Resolves to null
- * when no plausible pose makes any of them one: the perspective must then be left alone.
+ * Finds the one pose of the surface that turns the most quads of `shapes`, each `{ outline, quad }`,
+ * into rectangles. Resolves to null without a trustworthy cue: the perspective is then left alone.
  */
-export async function estimatePlanePose(allQuads, photo, checkpoint) {
-  if (allQuads.length === 0) {
-    return null;
-  }
+export async function estimatePlanePose(shapes, photo, checkpoint) {
+  const allQuads = shapes.map(({ quad }) => quad).filter(Boolean);
   const quads = sortBy(allQuads, ({ sides }) => sumBy(sides, "angleError")).slice(
     0,
     MAX_QUAD_COUNT,
   );
+  if (quads.length === 0) {
+    return null;
+  }
   const problem = { quads, prior: getCameraPrior(photo.focalLength35mm), photoSize: photo };
   let best = await findBestPose(problem, checkpoint);
 
@@ -52,6 +80,5 @@ export async function estimatePlanePose(allQuads, photo, checkpoint) {
     const withoutExif = await findBestPose({ ...problem, prior: UNKNOWN_CAMERA_PRIOR }, checkpoint);
     best = withoutExif.cost + WRONG_EXIF_COST < best.cost ? withoutExif : best;
   }
-  const photoToPlane = getPhotoToPlane(best.pose, photo);
-  return quads.some((quad) => isRectangle(quad, photoToPlane)) ? best.pose : null;
+  return isTrustworthy(getPhotoToPlane(best.pose, photo), quads, shapes) ? best.pose : null;
 }

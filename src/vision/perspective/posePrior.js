@@ -7,8 +7,11 @@ const TYPICAL_SLOPE = 0.4;
 const MEASURED_SLOPE_ERROR = 0.03;
 
 // EXIF rounds to 1 mm and ignores that focusing close lengthens the lens.
-const EXIF_LOG_FOCAL_ERROR = 0.03;
-const UNKNOWN_LOG_FOCAL_ERROR = 0.35;
+const EXIF_LOG_FOCAL_ERROR = 0.04;
+const UNKNOWN_LOG_FOCAL_ERROR = 0.45;
+
+// Zooming, cropping and focusing all lengthen a lens, so errors the other way are smaller.
+const SHORTER_FOCAL_ERROR_RATIO = 0.4;
 
 export const MIN_FOCAL_LENGTH_35MM = 10;
 export const MAX_FOCAL_LENGTH_35MM = 400;
@@ -38,9 +41,11 @@ export function getMeasuredPrior(pose) {
 
 /** The distance of each pose parameter from the prior's mean, in standard errors. */
 export function getPriorResiduals(pose, prior) {
+  const logFocalRatio = Math.log(pose.focalLength35mm / prior.pose.focalLength35mm);
+  const logFocalError = prior.logFocalError * (logFocalRatio < 0 ? SHORTER_FOCAL_ERROR_RATIO : 1);
   return [
     (pose.slopeX - prior.pose.slopeX) / prior.slopeError,
     (pose.slopeY - prior.pose.slopeY) / prior.slopeError,
-    Math.log(pose.focalLength35mm / prior.pose.focalLength35mm) / prior.logFocalError,
+    logFocalRatio / logFocalError,
   ];
 }
