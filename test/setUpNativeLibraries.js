@@ -2,6 +2,10 @@ import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
