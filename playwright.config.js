@@ -19,7 +19,11 @@ module.exports = defineConfig({
     locale: "en-US",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      // Phones do not hint fonts, and hinting changes where lines break.
+      args: ["--font-render-hinting=none"],
+    },
   },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.js" },
