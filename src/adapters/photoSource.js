@@ -1,0 +1,110 @@
+import { File } from "expo-file-system";
+import { Image } from "expo-image";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { Linking } from "react-native";
+import { PHOTO_LONG_EDGE_PX } from "@/constants/limits";
+import { PHOTO_JPEG_QUALITY } from "@/constants/photos";
+import { AppError } from "@/domain/AppError";
+import { readPhotoMetadata, requireCompleteImage, requireSupportedSize } from "@/domain/photoInput";
+
+// At quality 1 the picker copies the file. At any other it decodes the image at full size.
+const PICKER_OPTIONS = { mediaTypes: ["images"], quality: 1, exif: true };
+
+function convertPickerError(error, origin) {
+  const errorCode = {
+    ERR_USER_REJECTED_PERMISSIONS: `${origin}PermissionDenied`,
+    ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT: "cameraUnavailable",
+    ERR_FAILED_TO_READ_FILE: "unreadableImage",
+    ERR_FAILED_TO_READ_IMAGE: "unreadableImage",
+    ERR_FAILED_TO_CREATE_FILE: "storageFull",
+    ERR_FAILED_TO_WRITE_IMAGE: "storageFull",
+  }[error.code];
+  return errorCode ? new AppError(errorCode, error.message, { cause: error }) : error;
+}
+
+async function launchCamera() {
+  const { granted, status } = await requestCameraPermissionsAsync();
+  if (!granted) {
+    throw new AppError("cameraPermissionDenied", `The camera permission's status is ${status}`);
+  }
+  return launchCameraAsync(PICKER_OPTIONS);
+}
+
+/** Decodes upright and at a reduced size. The manipulator would decode every pixel of the file. */
+function decodeImage(uri) {
+  const maxSize = { maxWidth: PHOTO_LONG_EDGE_PX, maxHeight: PHOTO_LONG_EDGE_PX };
+  return Image.loadAsync(uri, maxSize).catch((error) => {
+    throw new AppError("unreadableImage", `Cannot decode ${uri}`, { cause: error });
+  });
+}
+
+/** Returns the size in pixels. The file is encoded from pixels alone, so it has no EXIF. */
+async function writeJpeg(image, destinationUri) {
+  const context = ImageManipulator.manipulate(image);
+  let renderedImage;
+  try {
+    renderedImage = await context.renderAsync();
+    const saveOptions = { format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY };
+    const { uri, width, height } = await renderedImage.saveAsync(saveOptions);
+    await new File(uri).move(new File(destinationUri));
+    return { width, height };
+  } finally {
+    renderedImage?.release();
+    context.release();
+  }
+}
+
+/** The system's camera and photo picker. */
+export function createPhotoSource(assetStore) {
+  async function storeImage(uri, name) {
+    const image = await decodeImage(uri);
+    let size;
+    try {
+      await assetStore.writeWith(name, async (temporaryUri) => {
+        size = await writeJpeg(image, temporaryUri);
+        // On Android the manipulator reports success when the disk fills up during the write.
+        requireCompleteImage(await new File(temporaryUri).bytes());
+      });
+    } finally {
+      image.release();
+    }
+    return size;
+  }
+
+  async function importResult(result, name) {
+    const asset = result?.assets?.[0];
+    if (!asset) {
+      return null;
+    }
+    const pickedFile = new File(asset.uri);
+    try {
+      requireSupportedSize(asset);
+      requireCompleteImage(await pickedFile.bytes());
+      return { name, ...(await storeImage(asset.uri, name)), ...readPhotoMetadata(asset.exif) };
+    } finally {
+      // The picker's copy in the cache still holds the GPS position.
+      pickedFile.delete();
+    }
+  }
+
+  async function pickPhoto(origin, name) {
+    // The system's photo picker needs no permission.
+    const launch = origin === "camera" ? launchCamera() : launchImageLibraryAsync(PICKER_OPTIONS);
+    const result = await launch.catch((error) => {
+      throw convertPickerError(error, origin);
+    });
+    return importResult(result, name);
+  }
+
+  return {
+    pickPhoto,
+    getPendingPhoto: async (name) => importResult(await getPendingResultAsync(), name),
+    openSettings: () => Linking.openSettings(),
+  };
+}
