@@ -7,6 +7,7 @@ import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
 import { createPreviewBilling } from "./preview/createPreviewBilling";
 import { getCloudOptions } from "./preview/cloudSwitches";
 import { useSwitches } from "./preview/switches";
+import { createBrowserImageProcessor } from "./vision/browserImageProcessor";
 
 // The seed, the app and the reset share one connection.
 const getConnection = once(openDatabase);
@@ -35,6 +36,7 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    imageProcessor: createBrowserImageProcessor(assetStore),
     cloudStore,
     billing: createPreviewBilling(),
   };

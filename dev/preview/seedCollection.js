@@ -1,10 +1,28 @@
 import { createServices } from "@/services/createServices";
+import { createSampleCollection } from "../samples/createSampleCollection";
 
-/** Fills a fresh installation as the URL asks: `?magnets=16&boards=2&collector&language=ja`. */
+/**
+ * Fills a fresh installation as the URL asks, and skips Onboarding:
+ * `?magnets=16&boards=2&placements=6&collector&language=ja`.
+ */
 export async function seedCollection(adapters, urlParameters) {
-  if (!urlParameters.has("magnets")) {
+  const { magnets, boards = 0, placements, language } = Object.fromEntries(urlParameters);
+  if (magnets === undefined) {
     return;
   }
-  const services = await createServices(adapters);
-  await services.settings.updateSettings({ onboardingCompleted: true });
+  const services = await createServices(adapters, { deviceLanguage: language });
+  if (services.settings.getSettings().onboardingCompleted) {
+    return;
+  }
+
+  await services.settings.updateSettings({ collectorUnlocked: true });
+  await createSampleCollection(services, adapters.assetStore, {
+    magnetCount: Number(magnets),
+    boardCount: Number(boards),
+    placementCount: placements && Number(placements),
+  });
+  await services.settings.updateSettings({
+    onboardingCompleted: true,
+    collectorUnlocked: urlParameters.has("collector"),
+  });
 }
