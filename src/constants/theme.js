@@ -53,6 +53,8 @@ export const TOUCH_TARGET_SIZE = 44;
 
 export const SHADOWS = {
   card: "0 1px 3px rgba(0, 0, 0, 0.06)",
+  board: "0 2px 8px rgba(0, 0, 0, 0.16)",
+  boardBevel: "inset 0 1px 2px rgba(255, 255, 255, 0.4), inset 0 -1px 3px rgba(0, 0, 0, 0.22)",
   raised: "0 4px 12px rgba(0, 0, 0, 0.2)",
 };
 

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import identity from "lodash/identity";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { SHADOW_PADDING_RATIO, THUMBNAIL_LONG_EDGE_PX } from "@/constants/derivatives";
 import { ICON_SIZES, RADII } from "@/constants/theme";
@@ -12,8 +13,11 @@ import { AppIcon } from "./AppIcon";
 const MAX_THUMBNAIL_MAGNIFICATION = 1.25;
 const SHADOW_OFFSET_RATIO = 0.025;
 
-/** A magnet's cutout over its outline shadow, or a placeholder until its image has arrived. */
-export function MagnetImage({ magnet, maxWidth, maxHeight }) {
+/**
+ * A magnet's cutout over its outline shadow, or a placeholder until its image has arrived.
+ * `wrapShadow(element)` lets the caller put the shadow in an animated view.
+ */
+export function MagnetImage({ magnet, maxWidth, maxHeight, wrapShadow = identity }) {
   const { cutoutPath, aspectRatio } = magnet;
   const { assets } = useServices();
   const { colors } = useAppTheme();
@@ -44,11 +48,13 @@ export function MagnetImage({ magnet, maxWidth, maxHeight }) {
 
   return (
     <View style={[styles.magnet, size]}>
-      <Image
-        {...imageProps}
-        source={assets.getUri(getShadowName(cutoutPath))}
-        style={[styles.shadow, shadowFrame]}
-      />
+      {wrapShadow(
+        <Image
+          {...imageProps}
+          source={assets.getUri(getShadowName(cutoutPath))}
+          style={[styles.shadow, shadowFrame]}
+        />,
+      )}
       <Image {...imageProps} source={assets.getUri(imageName)} style={size} />
     </View>
   );

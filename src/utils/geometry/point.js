@@ -1,3 +1,5 @@
+"worklet";
+
 // Points and 2D vectors are `{ x, y }`, with y pointing down.
 
 export function addPoints(first, second) {

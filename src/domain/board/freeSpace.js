@@ -1,0 +1,61 @@
+import maxBy from "lodash/maxBy";
+import sortBy from "lodash/sortBy";
+import times from "lodash/times";
+import { CANVAS_MARGIN, UNIT_LONG_EDGE } from "@/constants/canvas";
+import { CANVAS_HEIGHT, clampNumber, clampScale, createPose, getMagnetBounds } from "./geometry";
+import { getFrontZ } from "./stacking";
+
+const SAMPLE_COLUMN_COUNT = 37;
+const SAMPLE_ROW_COUNT = 49;
+const MAX_INITIAL_SCALE = 1.3;
+/** The number of magnets that a board holds at scale 1 with space left between them. */
+const UNIT_SCALE_CAPACITY = 9;
+/** A magnet shrinks to this share of its preferred scale before it overlaps another. */
+const MIN_SHRINK_RATIO = 0.35;
+const GAP_FILL_RATIO = 0.94;
+
+/** A sample's `clearance` is half the edge of the largest free square around it. */
+function createSamples() {
+  const samples = times(SAMPLE_COLUMN_COUNT * SAMPLE_ROW_COUNT, (index) => {
+    const x = ((index % SAMPLE_COLUMN_COUNT) + 0.5) / SAMPLE_COLUMN_COUNT;
+    const y = (Math.floor(index / SAMPLE_COLUMN_COUNT) + 0.5) / SAMPLE_ROW_COUNT;
+    const clearanceX = Math.min(x, 1 - x) - CANVAS_MARGIN;
+    const clearanceY = (Math.min(y, 1 - y) - CANVAS_MARGIN) * CANVAS_HEIGHT;
+    return { x, y: y * CANVAS_HEIGHT, clearance: Math.min(clearanceX, clearanceY) };
+  });
+  // Among samples of equal clearance, the one nearest the centre is found first.
+  return sortBy(samples, ({ x, y }) => Math.hypot(x - 0.5, y - CANVAS_HEIGHT / 2));
+}
+
+function markOccupied(samples, { x, y, width, height }) {
+  for (const sample of samples) {
+    const distanceX = Math.abs(sample.x - x) - width / 2;
+    const distanceY = Math.abs(sample.y - y) - height / 2;
+    if (distanceX < sample.clearance && distanceY < sample.clearance) {
+      sample.clearance = Math.max(distanceX, distanceY);
+    }
+  }
+}
+
+/**
+ * Returns an upright transform for each of `newMagnets`, in the largest gap that remains.
+ * `entries` are the `{ magnet, transform }` pairs that are already on the board.
+ */
+export function positionInFreeSpace(entries, newMagnets) {
+  const samples = createSamples();
+  for (const { magnet, transform } of entries) {
+    markOccupied(samples, getMagnetBounds(magnet.aspectRatio, transform));
+  }
+  const magnetCount = entries.length + newMagnets.length;
+  const preferredScale = Math.min(MAX_INITIAL_SCALE, Math.sqrt(UNIT_SCALE_CAPACITY / magnetCount));
+  const frontZ = getFrontZ(entries.map(({ transform }) => transform));
+
+  return newMagnets.map((magnet, index) => {
+    const sample = maxBy(samples, ({ clearance }) => clearance);
+    const fittingScale = (2 * sample.clearance * GAP_FILL_RATIO) / UNIT_LONG_EDGE;
+    const scale = clampNumber(fittingScale, preferredScale * MIN_SHRINK_RATIO, preferredScale);
+    const pose = createPose(sample, clampScale(scale), 0);
+    markOccupied(samples, getMagnetBounds(magnet.aspectRatio, pose));
+    return { magnetId: magnet.id, ...pose, z: frontZ + index };
+  });
+}
