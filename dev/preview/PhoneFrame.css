@@ -54,3 +54,7 @@
   background: #ffffff;
   font: inherit;
 }
+.preview select {
+  width: 120px;
+  padding: 2px 8px;
+}
