@@ -4,6 +4,7 @@ import { openDatabase } from "@/adapters/database";
 import { createBrowserAssetStore } from "./browserAssetStore";
 import { createFakeCloudStore } from "./fakeCloudStore";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
+import { createBrowserPhotoSource } from "./photos/browserPhotoSource";
 import { createPreviewBilling } from "./preview/createPreviewBilling";
 import { getCloudOptions } from "./preview/cloudSwitches";
 import { useSwitches } from "./preview/switches";
@@ -36,6 +37,7 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    photoSource: createBrowserPhotoSource(assetStore),
     imageProcessor: createBrowserImageProcessor(assetStore),
     cloudStore,
     billing: createPreviewBilling(),

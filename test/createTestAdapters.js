@@ -3,6 +3,7 @@ import { createFakeCloudStore } from "../dev/fakeCloudStore";
 import { createFakeImageProcessor } from "../dev/fakeImageProcessor";
 import { createFakeNetworkMonitor } from "../dev/fakeNetworkMonitor";
 import { createFakeBilling } from "./fakeBilling";
+import { createFakePhotoSource } from "./fakePhotoSource";
 import { createMemoryAssetStore } from "./memoryAssetStore";
 import { openSqlJsConnection } from "./sqlJsConnection";
 
@@ -23,6 +24,7 @@ export function createTestAdapters(overrides = {}) {
     settingsStorage: createMemorySettingsStorage(),
     networkMonitor: createFakeNetworkMonitor(),
     cloudStore: createFakeCloudStore(),
+    photoSource: createFakePhotoSource(assetStore),
     imageProcessor: createFakeImageProcessor(assetStore),
     billing: createFakeBilling(),
     ...overrides,

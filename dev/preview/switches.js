@@ -7,6 +7,7 @@ import { create } from "zustand";
 export const SWITCH_DEFINITIONS = [
   { group: "Phone", name: "offline", label: "Offline" },
   { group: "Phone", name: "diskFull", label: "Storage full" },
+  { group: "Phone", name: "permissionDenied", label: "Permission denied" },
   { group: "Phone", name: "databaseFailure", label: "Database fails to open" },
   {
     group: "Cloud",

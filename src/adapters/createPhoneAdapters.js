@@ -3,7 +3,9 @@ import { loadStoreBillingModule } from "../../modules/store-billing";
 import { createAssetStore } from "./assetStore";
 import { createCloudStore } from "./cloud/cloudStore";
 import { openDatabase } from "./database";
+import { createNativeImageProcessor } from "./imageProcessor";
 import { networkMonitor } from "./networkMonitor";
+import { createPhotoSource } from "./photoSource";
 import { createStoreBilling } from "./storeBilling";
 
 export function createPhoneAdapters() {
@@ -13,6 +15,8 @@ export function createPhoneAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    photoSource: createPhotoSource(assetStore),
+    imageProcessor: createNativeImageProcessor(assetStore),
     cloudStore: createCloudStore(AsyncStorage),
     billing: createStoreBilling(loadStoreBillingModule()),
   };

@@ -5,12 +5,13 @@ import { createBoardService } from "./boards";
 import { createCollectionService } from "./collection";
 import { createDerivativeService } from "./derivatives";
 import { createMagnetService } from "./magnets";
+import { createPhotoService } from "./photos";
 import { createPurchaseService } from "./purchases";
 import { createSettingsService } from "./settings";
 
 /** Opens the stored data and builds every service on `adapters`. */
 export async function createServices(adapters, { deviceLanguage = "en", getTime = Date.now } = {}) {
-  const { assetStore, imageProcessor, settingsStorage } = adapters;
+  const { assetStore, imageProcessor, photoSource, settingsStorage } = adapters;
   const settings = await createSettingsService({ settingsStorage, deviceLanguage });
   const database = await createDatabase(await adapters.openDatabase());
   const deviceId = await database.runQuery((connection) => getMetadata(connection, "deviceId"));
@@ -20,6 +21,7 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
   const derivatives = createDerivativeService({ collection, assetStore, imageProcessor });
   const magnets = createMagnetService({ collection, derivatives, settings });
   const boards = createBoardService({ collection, settings });
+  const photos = createPhotoService({ photoSource, assets, getTime });
   const purchases = createPurchaseService({ ...adapters, settings });
 
   return {
@@ -29,6 +31,7 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
     derivatives,
     magnets,
     boards,
+    photos,
     purchases,
   };
 }
