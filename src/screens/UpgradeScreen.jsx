@@ -43,10 +43,5 @@ export function UpgradeScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.xl,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });
