@@ -1,10 +1,14 @@
 import times from "lodash/times";
 import { createCutoutName, createPhotoName } from "@/domain/assetNames";
+import { getImageSignature } from "@/domain/sync/cloudContent";
 import { createServices } from "@/services/createServices";
 import { getRectangleCorners } from "@/utils/geometry/quad";
 import { createTestAdapters } from "./createTestAdapters";
 
-const IMAGE_BYTES = Uint8Array.of(1, 2, 3);
+/** Returns content that is unique to `assetName` and passes sync's check of the image format. */
+export function createTestImage(assetName) {
+  return Uint8Array.of(...getImageSignature(assetName), ...new TextEncoder().encode(assetName));
+}
 
 /** Returns the services, plus `adapters` and `queryRows(sql)` for looking at what was stored. */
 export async function createTestServices({
@@ -29,8 +33,8 @@ export async function createTestDraft({ adapters }, fields = {}) {
     aspectRatio: 1.5,
     ...fields,
   };
-  await adapters.assetStore.writeBytes(draft.cutoutPath, IMAGE_BYTES);
-  await adapters.assetStore.writeBytes(draft.originalPath, IMAGE_BYTES);
+  await adapters.assetStore.writeBytes(draft.cutoutPath, createTestImage(draft.cutoutPath));
+  await adapters.assetStore.writeBytes(draft.originalPath, createTestImage(draft.originalPath));
   return draft;
 }
 

@@ -64,7 +64,15 @@ export const MIGRATIONS = [
     op TEXT NOT NULL CHECK (op IN ('upsert', 'delete')),
     attempts INTEGER NOT NULL DEFAULT 0,
     lastError TEXT,
+    lastAttemptMs INTEGER,
     UNIQUE (entity, entityId)
+  ) STRICT;
+
+  CREATE TABLE cloudTombstones (id TEXT PRIMARY KEY, updatedAt TEXT NOT NULL) STRICT;
+  CREATE TABLE rejectedCloudFiles (key TEXT PRIMARY KEY) STRICT;
+  CREATE TABLE unreferencedCloudImages (
+    assetName TEXT PRIMARY KEY,
+    sinceMs INTEGER NOT NULL
   ) STRICT;
 
   CREATE TABLE hitMasks (cutoutPath TEXT PRIMARY KEY, hitMask TEXT NOT NULL) STRICT;

@@ -9,7 +9,7 @@ const CROP_COLUMNS = ["cropQuad", "cropOptions"];
 const DETAIL_COLUMNS = ["name", "place", "purchaseDate", "price", "currency", "story"];
 const IMAGE_COLUMNS = ["cutoutPath", "originalPath", "aspectRatio", ...CROP_COLUMNS];
 
-const TABLE_NAMES = { magnet: "magnets", board: "boards", placement: "placements" };
+export const TABLE_NAMES = { magnet: "magnets", board: "boards", placement: "placements" };
 const COLUMNS = {
   magnet: [...SYNC_COLUMNS, ...DETAIL_COLUMNS, ...IMAGE_COLUMNS, "createdAt"],
   board: [...SYNC_COLUMNS, "name", "backgroundType", "backgroundRef", "sortIndex", "createdAt"],
@@ -75,4 +75,9 @@ export async function upsertRecords(connection, entity, records) {
       batch.flatMap((record) => columns.map((column) => serializeColumn(record, column))),
     );
   }
+}
+
+/** Removes every row of `entity` and leaves no tombstone. */
+export async function clearRecords(connection, entity) {
+  await connection.runAsync(`DELETE FROM ${TABLE_NAMES[entity]}`);
 }

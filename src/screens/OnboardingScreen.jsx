@@ -11,12 +11,13 @@ import { LanguageSheet } from "@/components/settings/LanguageSheet";
 import { ILLUSTRATIONS } from "@/constants/illustrations";
 import { LANGUAGE_NAMES } from "@/constants/languages";
 import { SPACING } from "@/constants/theme";
-import { useSettingsUpdate } from "@/hooks/useSettingsUpdate";
+import { useServices } from "@/contexts/ServicesContext";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useTranslation } from "@/hooks/useTranslation";
 
 export function OnboardingScreen({ navigation }) {
   const { t, language } = useTranslation();
-  const updateSettings = useSettingsUpdate();
+  const [startFresh] = useAsyncAction(useServices().sync.startFresh);
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
 
   return (
@@ -42,10 +43,7 @@ export function OnboardingScreen({ navigation }) {
         </AppText>
       </ScrollView>
       <ScreenFooter>
-        <AppButton
-          label={t("onboarding.startFresh")}
-          onPress={() => updateSettings({ onboardingCompleted: true })}
-        />
+        <AppButton label={t("onboarding.startFresh")} onPress={() => startFresh()} />
         <AppButton
           variant="tonal"
           icon="cloud-download-outline"

@@ -2,7 +2,7 @@ import noop from "lodash/noop";
 import { getShadowName, getSourceName, getThumbnailName } from "@/domain/assetNames";
 import { findUnreferencedAssets } from "@/repositories/assetReferences";
 import { deleteHitMasks } from "@/repositories/hitMasks";
-import { dequeueAssets } from "@/repositories/outbox";
+import { dequeueChanges } from "@/repositories/outbox";
 
 /** The lifetime of image files: a file stays while a record references it or a caller retains it. */
 export function createAssetService({ database, assetStore }) {
@@ -23,7 +23,7 @@ export function createAssetService({ database, assetStore }) {
       }
     }
     await deleteHitMasks(connection, removedNames);
-    await dequeueAssets(connection, removedNames);
+    await dequeueChanges(connection, "asset", removedNames);
   }
 
   /** Never rejects: `removeOrphans` finds any file that a failure leaves behind. */

@@ -8,6 +8,7 @@ import { createMagnetService } from "./magnets";
 import { createPhotoService } from "./photos";
 import { createPurchaseService } from "./purchases";
 import { createSettingsService } from "./settings";
+import { createSyncService } from "./sync/createSyncService";
 
 /** Opens the stored data and builds every service on `adapters`. */
 export async function createServices(adapters, { deviceLanguage = "en", getTime = Date.now } = {}) {
@@ -23,6 +24,16 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
   const boards = createBoardService({ collection, settings });
   const photos = createPhotoService({ photoSource, assets, getTime });
   const purchases = createPurchaseService({ ...adapters, settings });
+  const sync = createSyncService({
+    ...adapters,
+    database,
+    deviceId,
+    getTime,
+    settings,
+    assets,
+    collection,
+    derivatives,
+  });
 
   return {
     settings,
@@ -33,5 +44,6 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
     boards,
     photos,
     purchases,
+    sync,
   };
 }

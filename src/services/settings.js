@@ -15,7 +15,7 @@ function createSettingsSchema(deviceLanguage) {
     appearance: z.enum(APPEARANCES).catch("system"),
     onboardingCompleted: z.boolean().catch(false),
     lastCurrency: z.string().nullable().catch(null),
-    syncEnabled: z.boolean().catch(false),
+    syncEnabled: z.boolean().catch(true),
     lastSyncAt: z.iso.datetime().nullable().catch(null),
     collectorUnlocked: z.boolean().catch(false),
     receiptId: z.string().nullable().catch(null),

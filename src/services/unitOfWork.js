@@ -6,16 +6,12 @@ import { getNextUpdatedAt } from "@/domain/dates";
 import { upsertHitMasks } from "@/repositories/hitMasks";
 import { enqueueChanges } from "@/repositories/outbox";
 import { findLiveRecords, findRecords, upsertRecords } from "@/repositories/records";
+import { findCloudTombstones } from "@/repositories/tombstones";
 
 /** The writes of one transaction, with a log of what they changed. */
 export function createUnitOfWork({ connection, deviceId, nowMs }) {
   const changes = { magnet: [], board: [], placement: [], hitMask: [] };
   const replacedAssetNames = new Set();
-
-  function findPreviousRecords(entity, records) {
-    const ids = records.map((record) => record.id);
-    return findRecords(connection, entity, "id", ids);
-  }
 
   /** Writes `records` exactly as given, in place of `previousRecords`, and queues nothing. */
   async function replaceRecords(entity, records, previousRecords) {
@@ -27,8 +23,10 @@ export function createUnitOfWork({ connection, deviceId, nowMs }) {
   }
 
   async function writeLocalEdit(entity, op, editedRecords) {
-    const previousRecords = await findPreviousRecords(entity, editedRecords);
-    const previousById = keyBy(previousRecords, "id");
+    const ids = editedRecords.map((record) => record.id);
+    const previousRecords = await findRecords(connection, entity, "id", ids);
+    const cloudTombstones = await findCloudTombstones(connection, ids);
+    const previousById = keyBy([...cloudTombstones, ...previousRecords], "id");
     const records = editedRecords.map((record) => ({
       ...record,
       updatedAt: getNextUpdatedAt(previousById[record.id]?.updatedAt, nowMs),
@@ -40,7 +38,6 @@ export function createUnitOfWork({ connection, deviceId, nowMs }) {
       records.flatMap(getAssetNames),
       previousRecords.flatMap(getAssetNames),
     );
-    const ids = records.map((record) => record.id);
     await replaceRecords(entity, records, previousRecords);
     await enqueueChanges(connection, "asset", "upsert", addedAssetNames);
     await enqueueChanges(connection, entity, op, ids);

@@ -1,0 +1,112 @@
+import pLimit from "p-limit";
+import { listRejectedKeys } from "@/repositories/cloudFiles";
+import { createEmitter } from "@/utils/emitter";
+import { linkAccount } from "./accountLink";
+import { discardPartialImport } from "./partialImport";
+import { runImport } from "./runImport";
+import { runSync } from "./runSync";
+import { isSyncAllowed, startScheduler } from "./scheduler";
+import { createStatusTracker } from "./status";
+import { requireAccount } from "./transfers";
+
+/** Sync and Import. They share one queue, so only one run touches the cloud at a time. */
+export function createSyncService(dependencies) {
+  const { database, collection, settings, cloudStore, networkMonitor } = dependencies;
+  const { getStatus, updateStatus, refreshPendingCount, subscribe } =
+    createStatusTracker(dependencies);
+  const runEndEmitter = createEmitter();
+  const enqueue = pLimit(1);
+  let syncController = null;
+  let waitingSync = null;
+
+  /** A run is the dependencies plus the options and the state that its steps share. */
+  async function createRun(options) {
+    const rejectedKeys = new Set(await database.runQuery(listRejectedKeys));
+    return { ...dependencies, ...options, rejectedKeys };
+  }
+
+  async function executeSync(options) {
+    let outcome = { state: "off" };
+    if (isSyncAllowed(settings.getSettings())) {
+      syncController = new AbortController();
+      updateStatus({ isRunning: true });
+      outcome = await createRun({ ...options, signal: syncController.signal })
+        .then(runSync)
+        .catch((error) => ({ state: "error", errorCode: error.code }));
+    }
+    await refreshPendingCount();
+    updateStatus({ outcome, isRunning: false });
+    runEndEmitter.emit(getStatus());
+    return getStatus();
+  }
+
+  /** Resolves to the status after a run. The requests made during a run share the next one. */
+  function requestSync() {
+    waitingSync ??= enqueue(() => {
+      waitingSync = null;
+      return executeSync();
+    });
+    return waitingSync;
+  }
+
+  function retrySync() {
+    return enqueue(executeSync, { ignoresBackoff: true });
+  }
+
+  /** Call only from a tap, because it can show the platform's consent prompt. */
+  async function enableSync() {
+    if (await networkMonitor.isOnline()) {
+      requireAccount(await cloudStore.requestAccess());
+    }
+    await settings.updateSettings({ syncEnabled: true });
+    resumeSync();
+  }
+
+  async function disableSync() {
+    await settings.updateSettings({ syncEnabled: false });
+    syncController?.abort();
+  }
+
+  /** Agrees to merge with the `accountId` of a "mergeRequired" or "accountChanged" status. */
+  async function approveAccount(accountId) {
+    await linkAccount(dependencies, accountId);
+    resumeSync();
+  }
+
+  function resumeSync() {
+    updateStatus({ outcome: { state: "ready" } });
+    requestSync();
+  }
+
+  /** Call only from a tap. `onProgress` receives `{ phase, completedCount, totalCount }`. */
+  function importCollection({ signal = new AbortController().signal, onProgress } = {}) {
+    syncController?.abort();
+    const summary = enqueue(() => createRun({ signal, onProgress }).then(runImport));
+    enqueue(executeSync);
+    return summary;
+  }
+
+  /** Completes onboarding with an empty library, and leaves the cloud as it is. */
+  async function startFresh() {
+    await enqueue(collection.commitChanges, discardPartialImport);
+    await settings.updateSettings({ onboardingCompleted: true });
+  }
+
+  return {
+    getStatus,
+    subscribe,
+    requestSync,
+    retrySync,
+    enableSync,
+    disableSync,
+    approveAccount,
+    importCollection,
+    startFresh,
+    startScheduler: () =>
+      startScheduler(dependencies, {
+        requestSync,
+        refreshPendingCount,
+        subscribeToRunEnd: runEndEmitter.subscribe,
+      }),
+  };
+}

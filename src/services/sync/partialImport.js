@@ -1,0 +1,33 @@
+import { deleteMetadata, getMetadata, setMetadata } from "@/repositories/metadata";
+import { clearOutbox } from "@/repositories/outbox";
+import { clearRecords, listLiveRecords, TABLE_NAMES } from "@/repositories/records";
+import { listVersions } from "@/repositories/versions";
+
+// Present while every local record is a copy made by an unfinished import during onboarding.
+const PARTIAL_IMPORT_KEY = "partialImport";
+
+export async function flagPartialImport(connection) {
+  if ((await listVersions(connection)).length === 0) {
+    await setMetadata(connection, PARTIAL_IMPORT_KEY, "true");
+  }
+}
+
+export function clearPartialImportFlag(connection) {
+  return deleteMetadata(connection, PARTIAL_IMPORT_KEY);
+}
+
+/** Removes what an unfinished import copied. It leaves no tombstones, so the cloud keeps it all. */
+export async function discardPartialImport({ connection, replaceRecords }) {
+  if ((await getMetadata(connection, PARTIAL_IMPORT_KEY)) === null) {
+    return;
+  }
+  for (const entity of Object.keys(TABLE_NAMES)) {
+    const records = await listLiveRecords(connection, entity);
+    const removedRecords = records.map((record) => ({ ...record, deleted: true }));
+    // Going through the unit of work updates its subscribers and releases the image files.
+    await replaceRecords(entity, removedRecords, records);
+    await clearRecords(connection, entity);
+  }
+  await clearOutbox(connection);
+  await clearPartialImportFlag(connection);
+}

@@ -1,0 +1,95 @@
+import groupBy from "lodash/groupBy";
+import partition from "lodash/partition";
+import { getAssetNames } from "@/domain/assetNames";
+import { isEntryDue } from "@/domain/sync/backoff";
+import { encodeRecord } from "@/domain/sync/cloudContent";
+import { getImageKey, getRecordKey } from "@/domain/sync/cloudKeys";
+import { getCloudState } from "@/domain/sync/merge";
+import { clearLastErrors, listOutbox, saveFailedAttempt } from "@/repositories/outbox";
+import { findRecords } from "@/repositories/records";
+import { setSyncState } from "@/repositories/versions";
+import { reconcileOutbox } from "./reconcileOutbox";
+import { runTransfers } from "./transfers";
+
+// The second pass uploads the records whose images the first pass uploaded.
+const PASS_COUNT = 2;
+
+export async function listDueEntries({ database, getTime, ignoresBackoff }) {
+  const entries = await database.runQuery(listOutbox);
+  return entries.filter((entry) => ignoresBackoff || isEntryDue(entry, getTime()));
+}
+
+export function markFailed({ database, getTime }, entries, errorCode) {
+  const entryIds = entries.map(({ id }) => id);
+  return database.runTransaction(async (connection) => {
+    const failedItems = await saveFailedAttempt(connection, entryIds, errorCode, getTime());
+    const failedRecords = failedItems.filter(({ entity }) => entity !== "asset");
+    await setSyncState(connection, failedRecords, "error");
+  });
+}
+
+// An image that this device lacks does not hold a record back, because it cannot supply it.
+async function isAwaitingImages({ assetStore }, listing, record) {
+  const names = getAssetNames(record).filter((name) => !listing.imageFiles.get(name)?.isUploaded);
+  return (await Promise.all(names.map((name) => assetStore.hasFile(name)))).includes(true);
+}
+
+async function prepareImage({ assetStore }, listing, { entityId: assetName }) {
+  if (listing.imageFiles.has(assetName)) {
+    return null;
+  }
+  return { key: getImageKey(assetName), bytes: await assetStore.readBytes(assetName) };
+}
+
+async function prepareRecord(run, listing, { entity, entityId }) {
+  const [record] = await run.database.runQuery((connection) =>
+    findRecords(connection, entity, "id", [entityId]),
+  );
+  const cloudState = getCloudState(listing, { ...record, entity }, run.rejectedKeys);
+  if (cloudState !== "absent" || (await isAwaitingImages(run, listing, record))) {
+    return null;
+  }
+  return { key: getRecordKey(entity, record), bytes: encodeRecord(record) };
+}
+
+/** Uploads each entry that `prepareFile` returns a file for, and defers the others. */
+async function uploadEntries(run, listing, entries, prepareFile) {
+  const deferredEntries = [];
+  let uploadCount = 0;
+  const failures = await runTransfers(run, entries, async (entry) => {
+    const file = await prepareFile(run, listing, entry);
+    if (file) {
+      await run.cloudStore.put(file.key, file.bytes);
+      uploadCount += 1;
+    } else {
+      deferredEntries.push(entry);
+    }
+  });
+  const entryIds = entries.map(({ id }) => id);
+  await run.database.runQuery((connection) => clearLastErrors(connection, entryIds));
+  for (const [errorCode, group] of Object.entries(groupBy(failures, "errorCode"))) {
+    const failedEntries = group.map(({ item }) => item);
+    await markFailed(run, failedEntries, errorCode);
+  }
+  return { uploadCount, deferredEntries };
+}
+
+/** Uploads the outbox, confirms the uploads with `fetchListing`, and returns the latest listing. */
+export async function pushOutbox(run, initialListing, fetchListing) {
+  let listing = initialListing;
+  await reconcileOutbox(run, listing);
+  let entries = await listDueEntries(run);
+
+  for (let passIndex = 0; passIndex < PASS_COUNT; passIndex += 1) {
+    const [imageEntries, recordEntries] = partition(entries, { entity: "asset" });
+    const records = await uploadEntries(run, listing, recordEntries, prepareRecord);
+    const images = await uploadEntries(run, listing, imageEntries, prepareImage);
+    if (records.uploadCount + images.uploadCount === 0) {
+      break;
+    }
+    listing = await fetchListing();
+    await reconcileOutbox(run, listing);
+    entries = records.deferredEntries;
+  }
+  return listing;
+}
