@@ -2,12 +2,13 @@ import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import times from "lodash/times";
 import { CANVAS_MARGIN, UNIT_LONG_EDGE } from "@/constants/canvas";
+import { computeLayout } from "@/domain/layouts";
 import { CANVAS_HEIGHT, clampNumber, clampScale, createPose, getMagnetBounds } from "./geometry";
 import { getFrontZ } from "./stacking";
 
 const SAMPLE_COLUMN_COUNT = 37;
 const SAMPLE_ROW_COUNT = 49;
-const MAX_INITIAL_SCALE = 1.3;
+const MAX_INITIAL_SCALE = 1.5;
 /** The number of magnets that a board holds at scale 1 with space left between them. */
 const UNIT_SCALE_CAPACITY = 9;
 /** A magnet shrinks to this share of its preferred scale before it overlaps another. */
@@ -37,17 +38,11 @@ function markOccupied(samples, { x, y, width, height }) {
   }
 }
 
-/**
- * Returns an upright transform for each of `newMagnets`, in the largest gap that remains.
- * `entries` are the `{ magnet, transform }` pairs that are already on the board.
- */
-export function positionInFreeSpace(entries, newMagnets) {
+function positionInGaps(entries, newMagnets, preferredScale) {
   const samples = createSamples();
   for (const { magnet, transform } of entries) {
     markOccupied(samples, getMagnetBounds(magnet.aspectRatio, transform));
   }
-  const magnetCount = entries.length + newMagnets.length;
-  const preferredScale = Math.min(MAX_INITIAL_SCALE, Math.sqrt(UNIT_SCALE_CAPACITY / magnetCount));
   const frontZ = getFrontZ(entries.map(({ transform }) => transform));
 
   return newMagnets.map((magnet, index) => {
@@ -58,4 +53,24 @@ export function positionInFreeSpace(entries, newMagnets) {
     markOccupied(samples, getMagnetBounds(magnet.aspectRatio, pose));
     return { magnetId: magnet.id, ...pose, z: frontZ + index };
   });
+}
+
+function positionInGrid(magnets, preferredScale) {
+  const items = magnets.map(({ id, aspectRatio }) => ({ magnetId: id, aspectRatio }));
+  return computeLayout("grid", items).map((transform) => ({
+    ...transform,
+    scale: clampScale(Math.min(transform.scale, preferredScale)),
+  }));
+}
+
+/**
+ * Returns an upright transform for each of `newMagnets`: a loose grid on an empty board, otherwise
+ * the largest gaps between `entries`, the `{ magnet, transform }` pairs that are already there.
+ */
+export function positionInFreeSpace(entries, newMagnets) {
+  const magnetCount = entries.length + newMagnets.length;
+  const preferredScale = Math.min(MAX_INITIAL_SCALE, Math.sqrt(UNIT_SCALE_CAPACITY / magnetCount));
+  return entries.length === 0
+    ? positionInGrid(newMagnets, preferredScale)
+    : positionInGaps(entries, newMagnets, preferredScale);
 }

@@ -1,0 +1,80 @@
+import sumBy from "lodash/sumBy";
+import times from "lodash/times";
+import { fitSize } from "@/utils/fitSize";
+import { arrangeGrid } from "./grid";
+import { growBoxes } from "./growBoxes";
+import {
+  AREA_HEIGHT,
+  AREA_WIDTH,
+  clampLongEdge,
+  findLargestSize,
+  MIN_LONG_EDGE,
+} from "./layoutArea";
+
+// The rings are built around the origin with an outer radius of 1, then scaled to the area.
+// `spacing` is the least distance between neighbours on a ring.
+
+const MAX_SINGLE_RING_COUNT = 16;
+const MAX_SPACING = 2;
+/** Rings are further apart than neighbours are, so that each ring is distinct. */
+const RING_PITCH_RATIO = 1.2;
+const MAX_LONG_EDGE_RATIO = 1.02;
+const SPACE_FILL_RATIO = 0.96;
+
+/** Returns the rings `{ radius, capacity }`, outermost first. */
+function listRings(spacing, maxRingCount) {
+  const pitch = spacing * RING_PITCH_RATIO;
+  return times(Math.min(maxRingCount, Math.floor(1 / pitch) + 1), (ringIndex) => {
+    const radius = 1 - ringIndex * pitch;
+    return radius < spacing / 2
+      ? { radius: 0, capacity: 1 }
+      : { radius, capacity: Math.floor(Math.PI / Math.asin(spacing / (2 * radius))) };
+  });
+}
+
+function fillRings(rings, items) {
+  const remainingItems = [...items];
+  return rings.flatMap(({ radius, capacity }) =>
+    remainingItems.splice(0, capacity).map(({ aspectRatio }, index, ringItems) => {
+      const angle = (2 * Math.PI * index) / ringItems.length;
+      return {
+        x: radius * Math.sin(angle),
+        y: -radius * Math.cos(angle),
+        ...fitSize(aspectRatio, 1),
+      };
+    }),
+  );
+}
+
+/** Returns the outer radius at which `box` reaches the edge of the area. */
+function getMaxRadius({ x, y, width, height }, longEdge) {
+  return Math.min(
+    AREA_WIDTH / (2 * Math.abs(x) + width * longEdge),
+    AREA_HEIGHT / (2 * Math.abs(y) + height * longEdge),
+    (AREA_WIDTH - MIN_LONG_EDGE) / (2 * Math.abs(x)),
+  );
+}
+
+/** One ring, clockwise from the top, or concentric rings when it would be crowded. */
+export function arrangeCircle(items) {
+  if (items.length === 1) {
+    return arrangeGrid(items);
+  }
+  const maxRingCount = items.length <= MAX_SINGLE_RING_COUNT ? 1 : Infinity;
+  const spacing = findLargestSize(
+    MAX_SPACING,
+    (size) => sumBy(listRings(size, maxRingCount), "capacity") >= items.length,
+  );
+  const boxes = fillRings(listRings(spacing, maxRingCount), items);
+  const longEdges = growBoxes(boxes, spacing * MAX_LONG_EDGE_RATIO).map(
+    (longEdge) => longEdge * SPACE_FILL_RATIO,
+  );
+  const radius = Math.min(...boxes.map((box, index) => getMaxRadius(box, longEdges[index])));
+
+  return boxes.map(({ x, y }, index) => ({
+    item: items[index],
+    x: AREA_WIDTH / 2 + x * radius,
+    y: AREA_HEIGHT / 2 + y * radius,
+    longEdge: clampLongEdge(longEdges[index] * radius),
+  }));
+}

@@ -1,0 +1,115 @@
+import groupBy from "lodash/groupBy";
+import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
+import {
+  AREA_HEIGHT,
+  AREA_WIDTH,
+  findLargestSize,
+  fitLongEdge,
+  getEqualShareEdge,
+  MIN_LONG_EDGE,
+} from "./layoutArea";
+
+// The ratios are relative to `itemHeight`.
+const MAX_ITEM_WIDTH_RATIO = 1.35;
+const ITEM_GAP_RATIO = 0.1;
+const GROUP_GAP_RATIO = 0.55;
+const MIN_ROW_GAP_RATIO = 0.16;
+const MAX_EXTRA_GAP_RATIO = 0.5;
+
+const MAX_ITEM_HEIGHT = 0.6;
+
+// Groups share rows when separate rows are lower than LEGIBLE_ITEM_HEIGHT and sharing enlarges the
+// magnets by MIN_SHARED_ROW_GAIN or more.
+const LEGIBLE_ITEM_HEIGHT = 0.125;
+const MIN_SHARED_ROW_GAIN = 1.4;
+
+/** Returns the items grouped by `getKey(item)` in ascending order, with the empty key last. */
+export function groupItems(items, getKey) {
+  const keyedGroups = Object.entries(groupBy(items, getKey));
+  return sortBy(keyedGroups, [([key]) => key === "", ([key]) => key]).map(([, group]) => group);
+}
+
+/** Flows `groups` into rows `{ width, slots }`. A slot's `x` is relative to its row. */
+function wrapRows(groups, itemHeight) {
+  const rows = [];
+  let row = { width: Infinity };
+  for (const group of groups) {
+    let gap = itemHeight * GROUP_GAP_RATIO;
+    for (const item of group) {
+      const longEdge = fitLongEdge(item.aspectRatio, itemHeight * MAX_ITEM_WIDTH_RATIO, itemHeight);
+      const width = longEdge * Math.min(1, item.aspectRatio);
+      if (row.width + gap + width > AREA_WIDTH) {
+        row = { width, slots: [] };
+        rows.push(row);
+      } else {
+        row.width += gap + width;
+      }
+      row.slots.push({ item, x: row.width - width / 2, longEdge });
+      gap = itemHeight * ITEM_GAP_RATIO;
+    }
+  }
+  return rows;
+}
+
+// Magnets stop shrinking at MIN_LONG_EDGE; below it, a smaller `itemHeight` only closes the gaps.
+function getMinRowPitch(itemHeight) {
+  return Math.max(itemHeight, MIN_LONG_EDGE) + itemHeight * MIN_ROW_GAP_RATIO;
+}
+
+/** Returns `blocks` with their largest `itemHeight`. A block is a list of groups that starts a row. */
+function fitBlocks(blocks, maxItemHeight, rowCountLimit = Infinity) {
+  const itemHeight = findLargestSize(maxItemHeight, (size) => {
+    const maxRowCount = Math.min(rowCountLimit, AREA_HEIGHT / getMinRowPitch(size));
+    return (
+      blocks.length <= maxRowCount &&
+      sumBy(blocks, (block) => wrapRows(block, size).length) <= maxRowCount
+    );
+  });
+  return { blocks, itemHeight };
+}
+
+/** Prefers one row for each group, then wrapped rows, then shared rows. */
+function chooseBlocks(groups) {
+  const maxItemHeight = Math.min(MAX_ITEM_HEIGHT, getEqualShareEdge(sumBy(groups, "length")));
+  const groupBlocks = groups.map((group) => [group]);
+  const unwrapped = fitBlocks(groupBlocks, maxItemHeight, groups.length);
+  if (unwrapped.itemHeight >= LEGIBLE_ITEM_HEIGHT && groups.length > 1) {
+    return unwrapped;
+  }
+  const wrapped = fitBlocks(groupBlocks, maxItemHeight);
+  const shared = fitBlocks([groups], maxItemHeight);
+  const minItemHeight = Math.min(LEGIBLE_ITEM_HEIGHT, shared.itemHeight / MIN_SHARED_ROW_GAIN);
+  return wrapped.itemHeight > minItemHeight ? wrapped : shared;
+}
+
+/** Shares the spare height between the blocks first, then between all rows. */
+function getRowSpacing(rowCount, blockCount, itemHeight) {
+  const minRowPitch = getMinRowPitch(itemHeight);
+  const maxExtraGap = itemHeight * MAX_EXTRA_GAP_RATIO;
+  const blockGap = Math.min(maxExtraGap, (AREA_HEIGHT - rowCount * minRowPitch) / blockCount);
+  const rowsHeight = AREA_HEIGHT - blockCount * blockGap;
+  return { blockGap, rowPitch: Math.min(minRowPitch + maxExtraGap, rowsHeight / rowCount) };
+}
+
+/**
+ * Gives each of `groups` its own rows, or lets the groups share rows when that does not fit.
+ * `getBlockLeft(blockWidths, blockIndex)` returns the left edge of a block's rows.
+ */
+export function arrangeGroupedRows(groups, getBlockLeft) {
+  const { blocks, itemHeight } = chooseBlocks(groups);
+  const blockRows = blocks.map((block) => wrapRows(block, itemHeight));
+  const blockWidths = blockRows.map((rows) => Math.max(...rows.map(({ width }) => width)));
+  const allRows = blockRows.flatMap((rows, blockIndex) =>
+    rows.map(({ slots }) => ({ slots, blockIndex })),
+  );
+  const { blockGap, rowPitch } = getRowSpacing(allRows.length, blocks.length, itemHeight);
+  const firstRowY =
+    (AREA_HEIGHT - (allRows.length - 1) * rowPitch - (blocks.length - 1) * blockGap) / 2;
+
+  return allRows.flatMap(({ slots, blockIndex }, rowIndex) => {
+    const left = getBlockLeft(blockWidths, blockIndex);
+    const y = firstRowY + rowIndex * rowPitch + blockIndex * blockGap;
+    return slots.map(({ item, x, longEdge }) => ({ item, x: left + x, y, longEdge }));
+  });
+}
