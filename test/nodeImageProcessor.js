@@ -10,7 +10,7 @@ export async function decodeImage(bytes, channelCount) {
   return { pixels: data, width: info.width, height: info.height };
 }
 
-async function encodePng({ pixels, width, height }) {
+export async function encodePng({ pixels, width, height }) {
   const image = sharp(pixels, { raw: { width, height, channels: 4 } });
   return new Uint8Array(await image.png({ compressionLevel: 1 }).toBuffer());
 }

@@ -7,7 +7,7 @@ export async function exportCutouts(imageProcessor, photo, baseName) {
     const cutoutFile = `${baseName}-${candidates.length}.png`;
     await imageProcessor.renderCutout(photo, { cropQuad, cropOptions }, cutoutFile);
     const { rectifiedAspectRatio } = cropOptions;
-    candidates.push({ outline, cropQuad, rectifiedAspectRatio, cutoutFile });
+    candidates.push({ outline, cropQuad, cropOptions, rectifiedAspectRatio, cutoutFile });
   }
   await imageProcessor.releasePhoto();
   const elapsedMs = performance.now() - startTime;
