@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
-import { listRejectedKeys } from "@/repositories/cloudFiles";
 import { createEmitter } from "@/utils/emitter";
 import { linkAccount } from "./accountLink";
+import { createRun } from "./createRun";
 import { discardPartialImport } from "./partialImport";
 import { runImport } from "./runImport";
 import { runSync } from "./runSync";
@@ -19,18 +19,12 @@ export function createSyncService(dependencies) {
   let syncController = null;
   let waitingSync = null;
 
-  /** A run is the dependencies plus the options and the state that its steps share. */
-  async function createRun(options) {
-    const rejectedKeys = new Set(await database.runQuery(listRejectedKeys));
-    return { ...dependencies, ...options, rejectedKeys };
-  }
-
   async function executeSync(options) {
     let outcome = { state: "off" };
     if (isSyncAllowed(settings.getSettings())) {
       syncController = new AbortController();
       updateStatus({ isRunning: true });
-      outcome = await createRun({ ...options, signal: syncController.signal })
+      outcome = await createRun(dependencies, { ...options, signal: syncController.signal })
         .then(runSync)
         .catch((error) => ({ state: "error", errorCode: error.code }));
     }
@@ -81,7 +75,7 @@ export function createSyncService(dependencies) {
   /** Call only from a tap. `onProgress` receives `{ phase, completedCount, totalCount }`. */
   function importCollection({ signal = new AbortController().signal, onProgress } = {}) {
     syncController?.abort();
-    const summary = enqueue(() => createRun({ signal, onProgress }).then(runImport));
+    const summary = enqueue(() => createRun(dependencies, { signal, onProgress }).then(runImport));
     enqueue(executeSync);
     return summary;
   }
