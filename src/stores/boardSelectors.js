@@ -1,14 +1,13 @@
 import groupBy from "lodash/groupBy";
 import orderBy from "lodash/orderBy";
+import { memoizeByReference } from "@/utils/memoizeByReference";
 
-// Every thumbnail selects its placements, so each version of the map is grouped only once.
-const placementGroupsCache = new WeakMap();
+const groupPlacementsByBoard = memoizeByReference((placements) =>
+  groupBy([...placements.values()], "boardId"),
+);
 
 export function selectBoardPlacements({ placements }, boardId) {
-  if (!placementGroupsCache.has(placements)) {
-    placementGroupsCache.set(placements, groupBy([...placements.values()], "boardId"));
-  }
-  return placementGroupsCache.get(placements)[boardId] ?? [];
+  return groupPlacementsByBoard(placements)[boardId] ?? [];
 }
 
 export function selectSortedBoards({ boards }) {

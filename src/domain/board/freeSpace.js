@@ -43,7 +43,7 @@ function positionInGaps(entries, newMagnets, preferredScale) {
   for (const { magnet, transform } of entries) {
     markOccupied(samples, getMagnetBounds(magnet.aspectRatio, transform));
   }
-  const frontZ = getFrontZ(entries.map(({ transform }) => transform));
+  const frontZ = getFrontZ(entries);
 
   return newMagnets.map((magnet, index) => {
     const sample = maxBy(samples, ({ clearance }) => clearance);

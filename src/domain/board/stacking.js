@@ -4,10 +4,10 @@ export function compareStackOrder(first, second) {
   return first.z - second.z || (first.magnetId < second.magnetId ? -1 : 1);
 }
 
-export function getFrontZ(transforms) {
-  return Math.max(-1, ...transforms.map(({ z }) => z)) + 1;
+export function getFrontZ(entries) {
+  return Math.max(-1, ...entries.map(({ transform }) => transform.z)) + 1;
 }
 
-export function getBackZ(transforms) {
-  return Math.min(...transforms.map(({ z }) => z)) - 1;
+export function getBackZ(entries) {
+  return Math.min(...entries.map(({ transform }) => transform.z)) - 1;
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CANVAS_HEIGHT } from "@/domain/board/geometry";
 import { transformSchema } from "@/domain/schemas";
 import {

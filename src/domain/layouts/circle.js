@@ -18,7 +18,7 @@ const MAX_SINGLE_RING_COUNT = 16;
 const MAX_SPACING = 2;
 /** Rings are further apart than neighbours are, so that each ring is distinct. */
 const RING_PITCH_RATIO = 1.2;
-const MAX_LONG_EDGE_RATIO = 1.02;
+const MAX_LONG_EDGE_RATIO = 0.88;
 const SPACE_FILL_RATIO = 0.96;
 
 /** Returns the rings `{ radius, capacity }`, outermost first. */
