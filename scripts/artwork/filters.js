@@ -13,13 +13,13 @@ const createLighting = ({ color, shape, radius }) => `
   </feDiffuseLighting>
   <feGaussianBlur stdDeviation="${radius / 5}"/>
   <feComponentTransfer>
-    <feFuncR type="table" tableValues="0.22 0.5 1"/>
-    <feFuncG type="table" tableValues="0.1 0.5 1"/>
-    <feFuncB type="table" tableValues="0.1 0.5 0.95"/>
+    <feFuncR type="table" tableValues="0.27 0.5 1"/>
+    <feFuncG type="table" tableValues="0.19 0.5 1"/>
+    <feFuncB type="table" tableValues="0.15 0.5 0.95"/>
   </feComponentTransfer>
   <feBlend in2="${color}" mode="hard-light" result="shaded"/>
-  <feSpecularLighting in="height" surfaceScale="${radius * 4}" specularConstant="0.62" specularExponent="60">
-    <feDistantLight azimuth="${LIGHT_AZIMUTH_DEGREES}" elevation="38"/>
+  <feSpecularLighting in="height" surfaceScale="${radius * 4}" specularConstant="0.72" specularExponent="90">
+    <feDistantLight azimuth="${LIGHT_AZIMUTH_DEGREES}" elevation="26"/>
   </feSpecularLighting>
   <feGaussianBlur stdDeviation="${radius / 7}"/>
   <feComposite in2="shaded" operator="over"/>
@@ -40,7 +40,7 @@ function createSizedFilters(radius) {
     createFilter(`relief-${radius}`, lighting + createDropShadow(Math.sqrt(radius) * 1.5, 0.45)),
     createFilter(
       `shadow-${radius}`,
-      createDropShadow(radius / 4, 0.3) + createDropShadow(radius, 0.22),
+      createDropShadow(radius / 3, 0.36) + createDropShadow(radius, 0.24),
     ),
     createFilter(`blur-${radius}`, `<feGaussianBlur stdDeviation="${radius}"/>`),
   ];

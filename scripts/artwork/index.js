@@ -1,30 +1,30 @@
 // Renders assets/ and dev/samples/ from the drawings in svg/.
 // `npm run artwork -- tram icon` renders only the output paths that contain one of the arguments.
-import { mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { getCutoutPath, renderMagnetCutout } from "./cutouts";
 import { readRelativeSize, renderOriginal } from "./originals";
 import { PHOTO_SCENES } from "./photoScenes";
 import { renderPhoto } from "./renderPhoto";
-import { renderSvgFile, SVG_DIRECTORY } from "./renderSvg";
+import { listDrawings, renderSvgFile } from "./renderSvg";
 
 const PHOTO_ONLY_SURFACES = ["linen", "walnut"];
+// These have too many colours for a 256-colour palette.
+const TRUECOLOR_ILLUSTRATIONS = ["collector", "onboarding"];
+
 const PALETTE_PNG = ["png", { palette: true, effort: 10 }];
 const TRUECOLOR_PNG = ["png", { compressionLevel: 9, adaptiveFiltering: true }];
-const PHOTO_JPEG = ["jpeg", { quality: 84, mozjpeg: true }];
-const BACKGROUND_JPEG = ["jpeg", { quality: 84, mozjpeg: true }];
-
-function listDrawings(directory) {
-  return readdirSync(path.join(SVG_DIRECTORY, directory))
-    .filter((fileName) => fileName.endsWith(".svg"))
-    .map((fileName) => path.basename(fileName, ".svg"));
-}
+const JPEG = ["jpeg", { quality: 84, mozjpeg: true }];
 
 function createImageTarget(outputPath, format, renderImage) {
   return {
     outputPath,
     createContent: async () => (await renderImage()).toFormat(...format).toBuffer(),
   };
+}
+
+function getIllustrationFormat(name) {
+  return TRUECOLOR_ILLUSTRATIONS.includes(name) ? TRUECOLOR_PNG : PALETTE_PNG;
 }
 
 async function renderIcon(name) {
@@ -49,22 +49,22 @@ function listTargets() {
       createImageTarget(getCutoutPath(id), TRUECOLOR_PNG, () => renderMagnetCutout(id)),
     ),
     ...magnetIds.map((id) =>
-      createImageTarget(`dev/samples/originals/${id}.jpg`, PHOTO_JPEG, () => renderOriginal(id)),
+      createImageTarget(`dev/samples/originals/${id}.jpg`, JPEG, () => renderOriginal(id)),
     ),
     {
       outputPath: "dev/samples/originals/magnetSizes.json",
       createContent: () => createSizesJson(magnetIds),
     },
     ...Object.entries(PHOTO_SCENES).map(([id, scene]) =>
-      createImageTarget(`dev/samples/photos/${id}.jpg`, PHOTO_JPEG, () => renderPhoto(scene)),
+      createImageTarget(`dev/samples/photos/${id}.jpg`, JPEG, () => renderPhoto(scene)),
     ),
     ...backgrounds.map((name) =>
-      createImageTarget(`assets/backgrounds/${name}.jpg`, BACKGROUND_JPEG, () =>
+      createImageTarget(`assets/backgrounds/${name}.jpg`, JPEG, () =>
         renderSvgFile(`surfaces/${name}`),
       ),
     ),
     ...listDrawings("illustrations").map((name) =>
-      createImageTarget(`assets/illustrations/${name}.png`, PALETTE_PNG, () =>
+      createImageTarget(`assets/illustrations/${name}.png`, getIllustrationFormat(name), () =>
         renderSvgFile(`illustrations/${name}`),
       ),
     ),

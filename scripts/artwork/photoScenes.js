@@ -11,8 +11,8 @@ export const PHOTO_SCENES = {
     tiltDegrees: 26,
     exifTags: { DateTimeOriginal: "2026:05:24 10:42:07" },
     magnets: [
-      { id: "mount-fuji", x: -320, y: -50, size: 620, degrees: -6 },
-      { id: "amalfi-lemons", x: 365, y: 10, size: 560, degrees: 5 },
+      { id: "mount-fuji", x: -360, y: -50, size: 610, degrees: -6 },
+      { id: "amalfi-lemons", x: 360, y: -10, size: 540, degrees: 5 },
     ],
   },
   table: {
@@ -21,9 +21,9 @@ export const PHOTO_SCENES = {
     tiltDegrees: 22,
     exifTags: { DateTimeOriginal: "2026:06:07 16:18:51" },
     magnets: [
-      { id: "colosseum", x: -500, y: -310, size: 470, degrees: -6 },
+      { id: "colosseum", x: -530, y: -310, size: 470, degrees: -6 },
       { id: "lisbon-tram", x: 0, y: -330, size: 480, degrees: 3 },
-      { id: "banff-shield", x: 505, y: -290, size: 450, degrees: 7 },
+      { id: "banff-shield", x: 530, y: -290, size: 450, degrees: 7 },
       { id: "kyoto-torii", x: -310, y: 245, size: 390, degrees: -4 },
       { id: "santorini", x: 255, y: 235, size: 480, degrees: 4 },
     ],
@@ -34,7 +34,7 @@ export const PHOTO_SCENES = {
     tiltDegrees: 15,
     exifTags: { DateTimeOriginal: "2026:08:15 09:05:33" },
     magnets: [
-      { id: "golden-gate", x: -580, y: -445, size: 310, degrees: -4 },
+      { id: "golden-gate", x: -600, y: -435, size: 310, degrees: -4 },
       { id: "amalfi-lemons", x: -225, y: -430, size: 300, degrees: 4 },
       { id: "mount-fuji", x: 175, y: -450, size: 320, degrees: -3 },
       { id: "cappadocia-balloon", x: 570, y: -430, size: 320, degrees: 5 },

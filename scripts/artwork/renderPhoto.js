@@ -8,7 +8,7 @@ const PLANE_CHANNEL_COUNT = 4;
 const PLANE_MARGIN_PIXELS = 2;
 const WHITE_BALANCE_GAINS = [1.03, 1.015, 0.99];
 const LIGHT_CENTRE = { x: 0.38, y: 0.32 };
-const LIGHT_FALLOFF = 0.26;
+const LIGHT_FALLOFF = 0.18;
 const NOISE_AMPLITUDE = 3;
 const NOISE_SEED = 1;
 

@@ -1,12 +1,22 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
 import sharp from "sharp";
 import { SHARED_FILTERS } from "./filters";
 import { outlineText } from "./outlineText";
 
-export const SVG_DIRECTORY = "scripts/artwork/svg";
+const SVG_DIRECTORY = "scripts/artwork/svg";
 
 // librsvg computes lighting normals per output pixel, so the filters assume this density (2×).
 const RENDER_DENSITY_DPI = 144;
+
+const readSvg = (name) => readFileSync(path.join(SVG_DIRECTORY, `${name}.svg`), "utf8");
+
+/** Lists the SVG files in `SVG_DIRECTORY/directory` by name, without the extension. */
+export function listDrawings(directory) {
+  return readdirSync(path.join(SVG_DIRECTORY, directory))
+    .filter((fileName) => fileName.endsWith(".svg"))
+    .map((fileName) => path.basename(fileName, ".svg"));
+}
 
 function inlineImages(svg) {
   return svg.replace(
@@ -15,8 +25,11 @@ function inlineImages(svg) {
   );
 }
 
+/** Makes the ids in filters.js and svg/definitions available to `svg`. */
 function addSharedDefinitions(svg) {
-  const definitions = readFileSync(`${SVG_DIRECTORY}/definitions.svg`, "utf8");
+  const definitions = listDrawings("definitions")
+    .map((name) => readSvg(`definitions/${name}`))
+    .join("");
   return svg.replace(
     /<svg ([^>]*)>/,
     `<svg color-interpolation-filters="sRGB" $1><defs>${SHARED_FILTERS}${definitions}</defs>`,
@@ -36,7 +49,7 @@ export function renderSvg(svg, density = RENDER_DENSITY_DPI) {
   return flushImage(sharp(Buffer.from(markup), { density }));
 }
 
-/** Rasterises `SVG_DIRECTORY/name.svg` at two pixels per user unit. */
+/** Rasterises `SVG_DIRECTORY/name.svg` at twice its nominal size. */
 export function renderSvgFile(name) {
-  return renderSvg(readFileSync(`${SVG_DIRECTORY}/${name}.svg`, "utf8"));
+  return renderSvg(readSvg(name));
 }
