@@ -1,3 +1,4 @@
+import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getColorEvidence } from "./colorEvidence";
 import { getEdgeEvidence, getGradients, measureTexture } from "./edgeEvidence";
 import { findSurface } from "./findSurface";
@@ -5,9 +6,13 @@ import { convertToLogColor, getBlackOffsets } from "./logColor";
 import { createFrameMask, createValueReader, sampleColors, scaleSize } from "./matrixHelpers";
 import { createProfileReader } from "./profiles";
 import { getRidgeMask, proposeRegions } from "./proposeRegions";
-import { refineRing } from "./refineRing";
+import { snapToNearestEdge, snapToSilhouette } from "./refineRing";
+import { removeSideWall } from "./removeSideWall";
+import { splitAtNecks } from "./splitAtNecks";
+import { findPaleBorder } from "./findPaleBorder";
+import { findHoles } from "./findHoles";
 import { scoreRegion } from "./scoreRegion";
-import { selectRegions } from "./selectRegions";
+import { findCore, removeClutter, selectRegions } from "./selectRegions";
 import { getMedianColor } from "./statistics";
 
 const WORKING_LONG_EDGE_PIXELS = 768;
@@ -16,9 +21,9 @@ const LEVELS = [
   { edge: 1000, color: 4, radius: 1 },
   { edge: 6, color: 5 },
   { edge: 5, color: 3.5, radius: 7 },
-  { edge: 9, color: 10 },
-  { edge: 15, color: 14 },
-  { edge: 30, color: 25 },
+  { edge: 8, color: 1000, gap: 1 },
+  { edge: 10, color: 9 },
+  { edge: 22, color: 18 },
 ];
 
 export function detectOutlines(cv, photo, { region, checkpoint }) {
@@ -40,9 +45,10 @@ export function detectOutlines(cv, photo, { region, checkpoint }) {
     const edge = getEdgeEvidence(cv, gradients, texture);
     await checkpoint();
     const surfaceMask = findSurface(cv, logImage, edge, levelStep);
-    const { color } = getColorEvidence(cv, logImage, surfaceMask, levelStep);
-    const evidence = { edge, color, ridgeMask: getRidgeMask(cv, edge) };
+    const { color, darkness } = getColorEvidence(cv, logImage, surfaceMask, levelStep);
+    const evidence = { edge, color, darkness, ridgeMask: getRidgeMask(cv, edge) };
     const maps = {
+      getDarkness: createValueReader(cv, darkness),
       getEdge: createValueReader(cv, edge),
       getColor: createValueReader(cv, color),
       width: edge.width,
@@ -59,12 +65,27 @@ export function detectOutlines(cv, photo, { region, checkpoint }) {
       { blackOffsets, ...texture },
     );
     const context = { readProfile, getColor: maps.getColor, scale };
-    return selectRegions(regions, maps).map(({ ring }) => ({
-      outline: refineRing(
-        ring.map(({ x, y }) => ({ x: x / scale, y: y / scale })),
-        context,
-      ).map(({ x, y }) => ({ x: x + (region?.x ?? 0), y: y + (region?.y ?? 0) })),
-      holes: [],
-    }));
+    const enlarge = (ring) => ring.map(({ x, y }) => ({ x: x / scale, y: y / scale }));
+    const finish = (ring) =>
+      snapToNearestEdge(ring, context).map(({ x, y }) => ({
+        x: x + (region?.x ?? 0),
+        y: y + (region?.y ?? 0),
+      }));
+    const selected = selectRegions(regions, maps).flatMap((item) => {
+      const parts = item.solidity < 0.95 ? splitAtNecks(item.ring, maps) : [item.ring];
+      return parts.length > 1 ? parts.map((part) => scoreRegion(part, maps)) : item;
+    });
+    return removeClutter(selected, maps).map((item) => {
+      const core = findCore(item, regions);
+      const border = core && findPaleBorder(enlarge(core.ring), context);
+      const { ring, holes } = findHoles(cv, item, evidence, maps);
+      const snapped = snapToSilhouette(enlarge(ring), context);
+      const silhouette =
+        border && getPolygonArea(border) > 1.01 * getPolygonArea(snapped) ? border : snapped;
+      return {
+        outline: finish(1 ? removeSideWall(silhouette, context) : silhouette),
+        holes: holes.map((hole) => finish(snapToNearestEdge(enlarge(hole), context, { reach: 5 }))),
+      };
+    });
   });
 }

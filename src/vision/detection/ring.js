@@ -1,7 +1,7 @@
 // A ring is a closed polygon that runs clockwise on screen, so its normals point outward.
 import sortBy from "lodash/sortBy";
 import { getCrossProduct } from "@/utils/geometry/point";
-import { getPerimeter, resamplePolygon } from "@/utils/geometry/polygon";
+import { getPerimeter, getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
 
 const MIN_POINT_COUNT = 16;
 
@@ -54,4 +54,20 @@ export function getHullIndexes(ring) {
     return chain.slice(1);
   };
   return sortBy([...buildChain(indexes), ...buildChain(indexes.reverse())]);
+}
+
+/** The ring's share of the area of its convex hull. */
+export function getSolidity(ring) {
+  return getPolygonArea(ring) / getPolygonArea(getHullIndexes(ring).map((index) => ring[index]));
+}
+
+/** The points from `startIndex` to `endIndex`, both included, wrapping past the last point. */
+export function sliceRing(ring, startIndex, endIndex) {
+  return startIndex <= endIndex
+    ? ring.slice(startIndex, endIndex + 1)
+    : [...ring.slice(startIndex), ...ring.slice(0, endIndex + 1)];
+}
+
+export function offsetPoint({ x, y }, direction, distance) {
+  return { x: x + distance * direction.x, y: y + distance * direction.y };
 }

@@ -2,7 +2,7 @@ import clamp from "lodash/clamp";
 import mean from "lodash/mean";
 import { getDistance, getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { getBoundingBox, getPerimeter, getPolygonArea } from "@/utils/geometry/polygon";
-import { getCyclicItem, getOutwardNormal } from "./ring";
+import { getCyclicItem, getOutwardNormal, getSolidity } from "./ring";
 import { getQuantile } from "./statistics";
 
 const SAMPLE_COUNT = 100;
@@ -45,13 +45,18 @@ export function scoreRegion(ring, { getEdge, getColor, width, height }) {
       );
     };
     const isSmooth = Math.max(getStraightness(5), getStraightness(-5)) > 0.975;
-    const needed = isSmooth ? 4 : 12;
     surrounds.push(Number(Math.min(read(getColor, 2), read(getColor, 4), read(getColor, 8)) < 4));
     strengths.push(strength);
-    supports.push(clamp((2 * strength) / needed - 1, 0, 1));
+    supports.push(isSmooth);
   }
   const area = getPolygonArea(samples);
-  const support = mean(supports) || 0;
+  const strong = Math.max(12, 0.3 * getQuantile(strengths, 0.5));
+  const support =
+    mean(
+      supports.map((isSmooth, index) =>
+        clamp((2 * strengths[index]) / (isSmooth ? 4 : strong) - 1, 0, 1),
+      ),
+    ) || 0;
   const center = getMeanPoint(samples);
   const contents = samples.map((point, index) => {
     const { x, y } = interpolatePoints(point, center, ((index % 7) + 0.5) / 7);
@@ -61,6 +66,7 @@ export function scoreRegion(ring, { getEdge, getColor, width, height }) {
     content: getQuantile(contents, 0.85),
     surround: mean(surrounds),
     ring,
+    solidity: getSolidity(samples),
     samples,
     area,
     support,

@@ -3,8 +3,8 @@ import sumBy from "lodash/sumBy";
 import { getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
 
-function getWeight({ area, support, compactness }) {
-  return area * support ** 4 * compactness ** 0.1;
+function getWeight({ area, support, compactness, frameShare }) {
+  return (frameShare > 0 ? 0.9 : 1) * area * support ** 4 * compactness ** 0;
 }
 
 function isPlausible(
@@ -48,23 +48,49 @@ export function selectRegions(regions, size) {
       ({ area, support, surround }) =>
         area > 0.08 * region.area && support > 0.8 && surround > region.surround - 0.08,
     );
-    const isCluster = largeParts.length > 1 && sumBy(largeParts, "area") > 0.8 * region.area;
-    if (!isCluster && getWeight(region) > sumBy(parts, getWeight) * 1.03) {
+    const partArea = sumBy(largeParts, "area");
+    const partSolidity = sumBy(largeParts, ({ area, solidity }) => area * solidity) / partArea;
+    const minCoverage = partSolidity > 0.96 && region.solidity < 0.92 ? 0.6 : 0.8;
+    const isCluster =
+      largeParts.length > 1 &&
+      partSolidity > region.solidity + 0.02 &&
+      partArea > minCoverage * region.area;
+    if (
+      !isCluster &&
+      getWeight(region) > sumBy(parts, getWeight) * (1 + 0.025 / region.compactness)
+    ) {
       selected = [...selected.filter((other) => !parts.includes(other)), region];
     }
   }
-  const largestArea = Math.max(...selected.map(({ area }) => area));
-  selected = selected.filter((region) => {
-    const isMinor =
-      region.area < 0.15 * largestArea || region.area < 0.004 * size.width * size.height;
-    return (
-      !isMinor ||
-      (region.area > 0.02 * largestArea &&
-        region.frameShare === 0 &&
-        region.surround > 0.85 &&
-        region.support > 0.85 &&
-        region.compactness > 0.3)
-    );
-  });
   return selected;
+}
+
+export function removeClutter(selected, size) {
+  const largestArea = Math.max(...selected.map(({ area }) => area));
+  return selected
+    .filter((region) => isPlausible(region, size))
+    .filter((region) => {
+      const isMinor =
+        region.area < 0.15 * largestArea || region.area < 0.004 * size.width * size.height;
+      return (
+        !isMinor ||
+        (region.area > 0.02 * largestArea &&
+          region.frameShare === 0 &&
+          region.surround > 0.85 &&
+          region.support > 0.85 &&
+          region.compactness > 0.3)
+      );
+    });
+}
+
+export function findCore(region, regions) {
+  return regions.find(
+    (other) =>
+      (other.level === 1 || other.level === 6) &&
+      other.solidity > 0.9 &&
+      region.solidity > 0.93 &&
+      other.area > 0.6 * region.area &&
+      other.area < 0.98 * region.area &&
+      isOverlapping(other, region),
+  );
 }
