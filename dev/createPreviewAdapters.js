@@ -6,7 +6,7 @@ import { createFakeCloudStore } from "./fakeCloudStore";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
 import { createBrowserPhotoSource } from "./photos/browserPhotoSource";
 import { createPreviewBilling } from "./preview/createPreviewBilling";
-import { getCloudOptions } from "./preview/cloudSwitches";
+import { getCloudOptions, loadPreviewSnapshot } from "./preview/previewCloud";
 import { useSwitches } from "./preview/switches";
 import { createBrowserImageProcessor } from "./vision/browserImageProcessor";
 
@@ -23,7 +23,7 @@ async function openPreviewDatabase() {
 export async function createPreviewAdapters() {
   const assetStore = await createBrowserAssetStore();
   const networkMonitor = createFakeNetworkMonitor();
-  const cloudStore = createFakeCloudStore();
+  const cloudStore = createFakeCloudStore({ loadSnapshot: loadPreviewSnapshot });
 
   function applySwitches(switches) {
     networkMonitor.setOnline(!switches.offline);

@@ -11,7 +11,7 @@ import { requireAccount } from "./transfers";
 
 /** Sync and Import. They share one queue, so only one run touches the cloud at a time. */
 export function createSyncService(dependencies) {
-  const { database, collection, settings, cloudStore, networkMonitor } = dependencies;
+  const { collection, settings, cloudStore, networkMonitor } = dependencies;
   const { getStatus, updateStatus, refreshPendingCount, subscribe } =
     createStatusTracker(dependencies);
   const runEndEmitter = createEmitter();

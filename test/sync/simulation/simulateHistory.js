@@ -1,0 +1,135 @@
+import { DAY_MS } from "@/constants/sync";
+import { AppError } from "@/domain/AppError";
+import { v5 as createNameUuid } from "uuid";
+import { createTestImage } from "../../factories";
+import { createRandom } from "../../scenes/random";
+import { createAccount, createLinkedDevice } from "../devices";
+import { applyRandomEdit } from "./edits";
+import { injectFaults } from "./faults";
+import { assertConverged } from "./invariants";
+import { createLedger } from "./ledger";
+
+const DEVICE_COUNT = 3;
+const STEPS_PER_PHASE = 25;
+const ABSENCE_MS = 60 * DAY_MS;
+const SETTLING_ROUND_COUNT = 6;
+// Steps of 0 ms give edits on different devices the same timestamp.
+const SHORT_STEPS_MS = [0, 0, 1, 60_000, 3_600_000];
+const CLOCK_SKEWS_MS = [0, 300_000, 3 * DAY_MS, 400 * DAY_MS].flatMap((skewMs) => [
+  skewMs,
+  -skewMs,
+]);
+
+async function editCollection({ random }, device) {
+  try {
+    await applyRandomEdit(device, random);
+  } catch (error) {
+    // An edit can meet an injected fault, or a record that a concurrent pull has just deleted.
+    if (!(error instanceof AppError)) {
+      throw error;
+    }
+  }
+}
+
+async function syncDevice(world, device) {
+  // An interleaved step would otherwise wait for the very run that it has suspended.
+  if (!device.isSyncing) {
+    device.isSyncing = true;
+    await device.sync.requestSync();
+    device.isSyncing = false;
+  }
+}
+
+function skewClock({ random }, device) {
+  device.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
+}
+
+function completeUploads({ cloud }) {
+  cloud.completeUploads();
+}
+
+function wipeCloud(world) {
+  world.cloud.importSnapshot([]);
+  world.wipeCount += 1;
+}
+
+const STEPS = [
+  [editCollection, 24],
+  [syncDevice, 20],
+  [completeUploads, 8],
+  [skewClock, 2],
+  [wipeCloud, 1],
+].flatMap(([runStep, weight]) => Array(weight).fill(runStep));
+
+function runRandomStep(world) {
+  return world.random.pickItem(STEPS)(world, world.random.pickItem(world.devices));
+}
+
+async function runPhase(world, stepDurationsMs) {
+  for (let stepIndex = 0; stepIndex < STEPS_PER_PHASE; stepIndex += 1) {
+    const previousWipeCount = world.wipeCount;
+    world.nowMs += world.random.pickItem(stepDurationsMs);
+    await runRandomStep(world);
+    if (world.wipeCount > previousWipeCount) {
+      await world.ledger.markErasedDeletions();
+    }
+  }
+}
+
+async function createWorld(seed) {
+  const random = createRandom(seed);
+  const account = createAccount({ defersUploads: random.pickItem([true, false]) });
+  const world = { ...account, random, devices: [], hasFaults: false, wipeCount: 0 };
+  for (let index = 0; index < DEVICE_COUNT; index += 1) {
+    const device = await createLinkedDevice(world);
+    const { imageProcessor, assetStore } = device.adapters;
+    imageProcessor.renderCutout = async (photo, crop, cutoutName) => {
+      await assetStore.readBytes(photo.name);
+      await assetStore.writeBytes(cutoutName, createTestImage(cutoutName));
+    };
+    await injectFaults(world, device, () => runRandomStep(world));
+    world.devices.push(device);
+  }
+  return Object.assign(world, { ledger: createLedger(world.devices), hasFaults: true });
+}
+
+async function settleDevices(world) {
+  world.hasFaults = false;
+  for (let roundIndex = 0; roundIndex < SETTLING_ROUND_COUNT; roundIndex += 1) {
+    for (const device of world.devices) {
+      world.cloud.completeUploads();
+      await device.sync.retrySync();
+    }
+  }
+}
+
+async function runHistory(seed) {
+  const world = await createWorld(seed);
+  const { networkMonitor } = world.devices[0].adapters;
+  await runPhase(world, SHORT_STEPS_MS);
+  networkMonitor.setOnline(false);
+  await runPhase(world, [ABSENCE_MS / STEPS_PER_PHASE]);
+  networkMonitor.setOnline(true);
+  await runPhase(world, SHORT_STEPS_MS);
+  await settleDevices(world);
+
+  // A new installation shows that the cloud alone holds the whole collection.
+  const devices = [...world.devices, await createLinkedDevice(world)];
+  const counts = await assertConverged(devices, world.cloud, world.ledger);
+  for (const { adapters } of devices) {
+    await (await adapters.openDatabase()).closeAsync();
+  }
+  return { ...counts, wipeCount: world.wipeCount };
+}
+
+/** Runs the history that `seed` determines, and throws if it breaks an invariant of sync. */
+export async function simulateHistory(seed) {
+  // Ids decide the order of rows and so of faults, which makes them part of the seeded state.
+  let idCount = 0;
+  crypto.randomUUID = () => createNameUuid(`${seed}.${(idCount += 1)}`, createNameUuid.URL);
+  try {
+    return await runHistory(seed);
+  } finally {
+    delete crypto.randomUUID;
+  }
+}
