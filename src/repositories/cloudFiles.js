@@ -26,9 +26,10 @@ export async function insertUnreferencedImages(connection, assetNames, nowMs) {
   );
 }
 
-export async function listImagesUnreferencedSince(connection, cutoffMs) {
+/** Returns the images unreferenced since `cutoffMs`, once: one that is uploaded again starts anew. */
+export async function takeExpiredImages(connection, cutoffMs) {
   const rows = await connection.getAllAsync(
-    "SELECT assetName FROM unreferencedCloudImages WHERE sinceMs <= ?",
+    "DELETE FROM unreferencedCloudImages WHERE sinceMs <= ? RETURNING assetName",
     [cutoffMs],
   );
   return rows.map(({ assetName }) => assetName);

@@ -4,11 +4,11 @@ import { indexLocalKeys, isPullComplete, selectPredecessors } from "@/domain/syn
 import { findUnreferencedAssets } from "@/repositories/assetReferences";
 import {
   insertUnreferencedImages,
-  listImagesUnreferencedSince,
   pruneUnreferencedImages,
+  takeExpiredImages,
 } from "@/repositories/cloudFiles";
 import { purgeTombstones } from "@/repositories/tombstones";
-import { listVersions } from "@/repositories/versions";
+import { listOrphanedPlacementIds, listVersions } from "@/repositories/versions";
 import { runTransfers } from "./transfers";
 
 async function findExpiredImageKeys({ getTime, rejectedKeys }, connection, listing, localKeys) {
@@ -18,8 +18,15 @@ async function findExpiredImageKeys({ getTime, rejectedKeys }, connection, listi
     return [];
   }
   await insertUnreferencedImages(connection, names, getTime());
-  const expiredNames = await listImagesUnreferencedSince(connection, getTime() - RETENTION_MS);
+  const expiredNames = await takeExpiredImages(connection, getTime() - RETENTION_MS);
   return expiredNames.map(getImageKey).filter((key) => !rejectedKeys.has(key));
+}
+
+async function purgeExpiredTombstones({ getTime }, connection) {
+  // An orphaned placement is recognised only by the tombstone of its magnet or board.
+  if ((await listOrphanedPlacementIds(connection)).length === 0) {
+    await purgeTombstones(connection, new Date(getTime() - RETENTION_MS).toISOString());
+  }
 }
 
 /** Removes expired local tombstones, replaced record files and long-unreferenced cloud images. */
@@ -28,9 +35,9 @@ export async function collectGarbage(run, listing) {
     const localKeys = indexLocalKeys(await listVersions(connection));
     const predecessors = selectPredecessors(listing, localKeys, run.rejectedKeys);
     const imageKeys = await findExpiredImageKeys(run, connection, listing, localKeys);
-    await purgeTombstones(connection, new Date(run.getTime() - RETENTION_MS).toISOString());
+    await purgeExpiredTombstones(run, connection);
     return [...predecessors.map(({ key }) => key), ...imageKeys];
   });
-  // A file whose removal fails is harmless, and the next run selects it again.
+  // A file whose removal fails is harmless, and a later run selects it again.
   await runTransfers(run, obsoleteKeys, (key) => run.cloudStore.remove(key));
 }
