@@ -40,12 +40,15 @@ export const magnetFieldSchemas = {
   story: createTextSchema(STORY_MAX_LENGTH, "storyTooLong").default(""),
 };
 
-export const magnetDetailsSchema = z
-  .object(magnetFieldSchemas)
-  .refine(({ price, currency }) => price === null || currency !== null, {
+/** Adds the rule that a price needs a currency to `objectSchema`. */
+export function requireCurrency(objectSchema) {
+  return objectSchema.refine(({ price, currency }) => price === null || currency !== null, {
     message: "currencyRequired",
     path: ["currency"],
   });
+}
+
+export const magnetDetailsSchema = requireCurrency(z.object(magnetFieldSchemas));
 
 const assetNameSchema = z.string().regex(ASSET_NAME_PATTERN);
 
