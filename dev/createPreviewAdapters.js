@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import once from "lodash/once";
 import { openDatabase } from "@/adapters/database";
 import { createBrowserAssetStore } from "./browserAssetStore";
+import { BrowserDatePicker } from "./BrowserDatePicker";
 import { createFakeCloudStore } from "./fakeCloudStore";
 import { createFakeNetworkMonitor } from "./fakeNetworkMonitor";
 import { createBrowserPhotoSource } from "./photos/browserPhotoSource";
@@ -37,6 +38,7 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    DatePicker: BrowserDatePicker,
     photoSource: createBrowserPhotoSource(assetStore),
     imageProcessor: createBrowserImageProcessor(assetStore),
     cloudStore,

@@ -1,11 +1,12 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
+import { NativeDatePicker } from "@/adapters/datePicker/NativeDatePicker";
 import { App } from "@/App";
 import { hideSnackbarMessage } from "@/stores/snackbarStore";
 
 /** Renders the whole app on `adapters`, as at launch, and waits for its first screen. */
 export async function renderApp(adapters) {
   hideSnackbarMessage();
-  render(<App adapters={adapters} />);
+  render(<App adapters={{ DatePicker: NativeDatePicker, ...adapters }} />);
   await screen.findAllByRole("heading");
 }
 

@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("@gorhom/bottom-sheet", () => ({
@@ -13,6 +14,14 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// The date picker requires these Android modules on import. pickDate.js answers the first.
+Object.assign(NativeModules, {
+  RNCDatePicker: { open: jest.fn() },
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

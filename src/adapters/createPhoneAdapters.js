@@ -3,6 +3,7 @@ import { loadStoreBillingModule } from "../../modules/store-billing";
 import { createAssetStore } from "./assetStore";
 import { createCloudStore } from "./cloud/cloudStore";
 import { openDatabase } from "./database";
+import { NativeDatePicker } from "./datePicker/NativeDatePicker";
 import { createNativeImageProcessor } from "./imageProcessor";
 import { networkMonitor } from "./networkMonitor";
 import { createPhotoSource } from "./photoSource";
@@ -15,6 +16,7 @@ export function createPhoneAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    DatePicker: NativeDatePicker,
     photoSource: createPhotoSource(assetStore),
     imageProcessor: createNativeImageProcessor(assetStore),
     cloudStore: createCloudStore(AsyncStorage),

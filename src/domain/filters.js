@@ -1,9 +1,9 @@
 import { getPlaceKey } from "./places";
 import { createQueryMatcher, getSearchText } from "./search";
 
-/** A magnet must pass every filter, and match any one of the `placeKeys` and of the `years`. */
+/** A magnet must pass every filter, and match any one of the `places` and of the `years`. */
 export const EMPTY_FILTERS = {
-  placeKeys: [],
+  places: [],
   years: [],
   minPrice: null,
   maxPrice: null,
@@ -16,8 +16,8 @@ export function hasPriceRange({ minPrice, maxPrice }) {
 }
 
 export function countFilters(filters) {
-  const { placeKeys, years, isNotOnBoard } = filters;
-  return placeKeys.length + years.length + Number(hasPriceRange(filters)) + Number(isNotOnBoard);
+  const { places, years, isNotOnBoard } = filters;
+  return places.length + years.length + Number(hasPriceRange(filters)) + Number(isNotOnBoard);
 }
 
 function getYear({ purchaseDate }) {
@@ -51,7 +51,8 @@ export function findPlacedMagnetIds(placements, boards) {
 
 /** Returns a predicate that tells whether a magnet passes `filters` and matches `query`. */
 export function createMagnetPredicate({ query, filters, placedMagnetIds }) {
-  const { placeKeys, years, isNotOnBoard } = filters;
+  const { places, years, isNotOnBoard } = filters;
+  const placeKeys = places.map((place) => getPlaceKey(place));
   const hasRange = hasPriceRange(filters);
   const matchesQuery = createQueryMatcher(query);
   return (magnet) =>

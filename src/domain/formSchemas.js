@@ -45,6 +45,11 @@ export function getChangedDetails(magnet, details) {
   return "price" in changes || "currency" in changes ? { ...changes, price, currency } : changes;
 }
 
+/** Returns the `details` that a batch shares. An empty field clears nothing in the other magnets. */
+export function getBatchDetails({ place, purchaseDate }) {
+  return pickBy({ place, purchaseDate });
+}
+
 export const placeFormSchema = z.object({
   place: magnetFieldSchemas.place.refine(Boolean, "placeRequired"),
 });

@@ -12,11 +12,16 @@ import { ASSET_NAME_PATTERN } from "./assetNames";
 
 // The message of each rule that a user can break is an AppError code.
 
+/** Counts code points, so that a simple emoji or a rare Chinese character is one character. */
+export function countCharacters(text) {
+  return [...text].length;
+}
+
 function createTextSchema(maxLength, errorCode) {
   return z
     .string()
     .trim()
-    .refine((text) => [...text].length <= maxLength, errorCode);
+    .refine((text) => countCharacters(text) <= maxLength, errorCode);
 }
 
 export const magnetFieldSchemas = {

@@ -32,13 +32,18 @@ export function MainTabs() {
 
   return (
     <Tabs.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelStyle: typography.captionStrong,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
-      }}
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: 2,
+          // A selection shows its own toolbar.
+          display: route.params?.isSelecting ? "none" : "flex",
+        },
+      })}
     >
       <Tabs.Screen
         name="Library"

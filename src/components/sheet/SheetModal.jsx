@@ -36,7 +36,16 @@ function SheetHandle() {
   return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
 }
 
-function Sheet({ isVisible, title, headerAction, isFullHeight, onClose, onHidden, children }) {
+function Sheet({
+  isVisible,
+  title,
+  headerAction,
+  isFullHeight,
+  hasDraggableContent,
+  onClose,
+  onHidden,
+  children,
+}) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
   const header = <SheetHeader title={title} action={headerAction} onClose={onClose} />;
@@ -65,6 +74,7 @@ function Sheet({ isVisible, title, headerAction, isFullHeight, onClose, onHidden
         accessibilityLabel=""
         enablePanDownToClose
         enableBlurKeyboardOnGesture
+        enableContentPanningGesture={!hasDraggableContent}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={insets.top + SPACING.xl}
@@ -94,7 +104,7 @@ function Sheet({ isVisible, title, headerAction, isFullHeight, onClose, onHidden
 /**
  * A bottom sheet that is as tall as its content. With `isFullHeight` it fills the screen, and
  * `children` bring their own sheet list and footer. `children` are mounted anew on each opening,
- * outside the screen's navigation context.
+ * outside the screen's navigation context. With `hasDraggableContent` only the handle moves the sheet.
  */
 export function SheetModal({ isVisible, onClose, ...sheetProps }) {
   const [state, setState] = useState({ wasVisible: false, openCount: 0, isMounted: false });

@@ -1,0 +1,22 @@
+import { tapControl } from "./app";
+import { expect } from "./test";
+
+/** A tile is named by its magnet and its caption, such as "Colosseum, Rome". */
+export function getTiles(page, name) {
+  return page.getByTestId("magnet-tile").filter({ hasText: name, visible: true });
+}
+
+export function getField(page, name) {
+  return page.getByRole("textbox", { name, exact: true });
+}
+
+export function waitForSheetClosed(page) {
+  return expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+}
+
+/** Fills and confirms the date picker that is open. */
+export async function confirmDate(page, calendarDate) {
+  await page.getByRole("dialog").getByLabel("Date", { exact: true }).fill(calendarDate);
+  await tapControl(page, "Use this date");
+  await waitForSheetClosed(page);
+}

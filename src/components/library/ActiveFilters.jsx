@@ -1,0 +1,67 @@
+import without from "lodash/without";
+import { StyleSheet } from "react-native";
+import { ChipButton } from "@/components/button/ChipButton";
+import { AppText } from "@/components/common/AppText";
+import { ChipRow } from "@/components/input/ChipRow";
+import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
+import { hasPriceRange } from "@/domain/filters";
+import { formatMoney } from "@/domain/price";
+import { useTranslation } from "@/hooks/useTranslation";
+
+function formatPriceRange({ minPrice, maxPrice, currency }, { t, language }) {
+  const format = (price) => formatMoney(price, currency, language);
+  if (maxPrice === null) {
+    return t("filters.priceFrom", { min: format(minPrice) });
+  }
+  if (minPrice === null) {
+    return t("filters.priceUpTo", { max: format(maxPrice) });
+  }
+  return t("filters.priceBetween", { min: format(minPrice), max: format(maxPrice) });
+}
+
+/** Returns a chip for each active filter, with the `changes` to `filters` that remove it. */
+function listChips(filters, translator) {
+  const { places, years, isNotOnBoard } = filters;
+  return [
+    ...places.map((place) => ({ label: place, changes: { places: without(places, place) } })),
+    ...years.map((year) => ({ label: year, changes: { years: without(years, year) } })),
+    hasPriceRange(filters) && {
+      label: formatPriceRange(filters, translator),
+      changes: { minPrice: null, maxPrice: null },
+    },
+    isNotOnBoard && { label: translator.t("filters.notOnBoard"), changes: { isNotOnBoard: false } },
+  ].filter(Boolean);
+}
+
+export function ActiveFilters({ filters, resultCount, onChange }) {
+  const translator = useTranslation();
+  const { t } = translator;
+
+  return (
+    <ChipRow>
+      <AppText
+        aria-live="polite"
+        variant="label"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.resultCount}
+      >
+        {t("library.resultCount", { count: resultCount })}
+      </AppText>
+      {listChips(filters, translator).map(({ label, changes }, index) => (
+        <ChipButton
+          key={index}
+          isActive
+          label={label}
+          aria-label={t("filters.remove", { label })}
+          trailingIcon="close"
+          onPress={() => onChange({ ...filters, ...changes })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  resultCount: { padding: SPACING.xs },
+});
