@@ -17,10 +17,10 @@ async function copyAsset(source, assetStore, name) {
   return name;
 }
 
-async function createDraft({ cutout, original, ...fields }, assetStore) {
+async function createDraft({ cutout, original, rings, ...fields }, assetStore) {
   return {
     ...fields,
-    cropOptions: { ...DEFAULT_CROP_OPTIONS, rectifiedAspectRatio: fields.aspectRatio },
+    cropOptions: { ...DEFAULT_CROP_OPTIONS, rings, rectifiedAspectRatio: fields.aspectRatio },
     cutoutPath: await copyAsset(cutout, assetStore, createCutoutName()),
     originalPath: await copyAsset(original, assetStore, createPhotoName()),
   };

@@ -1,12 +1,7 @@
-import { getRectangleCorners } from "@/utils/geometry/quad";
-import magnetSizes from "./originals/magnetSizes.json";
+import magnetGeometry from "./magnetGeometry.json";
 
-/** `npm run artwork` centres each magnet in a square original and records its size there (0–1). */
-function addGeometry(magnet) {
-  const { width, height } = magnetSizes[magnet.id];
-  const bounds = { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
-  return { ...magnet, aspectRatio: width / height, cropQuad: getRectangleCorners(bounds) };
-}
+/** Adds `aspectRatio`, `cropQuad` and `rings`, which `npm run artwork` measures. */
+const addGeometry = (magnet) => ({ ...magnet, ...magnetGeometry[magnet.id] });
 
 export const SAMPLE_MAGNETS = [
   {

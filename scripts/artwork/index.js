@@ -2,9 +2,9 @@
 // `npm run artwork -- tram icon` renders only the output paths that contain one of the arguments.
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { createGeometryJson, GEOMETRY_PATH } from "./createGeometryJson";
 import { getCutoutPath, renderMagnetCutout } from "./cutouts";
-import { readRelativeSize, renderOriginal } from "./originals";
-import { PHOTO_SCENES } from "./photoScenes";
+import { createOriginalScene, PHOTO_SCENES } from "./photoScenes";
 import { renderPhoto } from "./renderPhoto";
 import { listDrawings, renderSvgFile } from "./renderSvg";
 
@@ -33,11 +33,6 @@ async function renderIcon(name) {
   return name === "icon" ? image.removeAlpha() : image;
 }
 
-async function createSizesJson(magnetIds) {
-  const entries = await Promise.all(magnetIds.map(async (id) => [id, await readRelativeSize(id)]));
-  return `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`;
-}
-
 /** The cutouts come first, because the photos and illustrations read their files. */
 function listTargets() {
   const magnetIds = listDrawings("magnets");
@@ -49,12 +44,11 @@ function listTargets() {
       createImageTarget(getCutoutPath(id), TRUECOLOR_PNG, () => renderMagnetCutout(id)),
     ),
     ...magnetIds.map((id) =>
-      createImageTarget(`dev/samples/originals/${id}.jpg`, JPEG, () => renderOriginal(id)),
+      createImageTarget(`dev/samples/originals/${id}.jpg`, JPEG, () =>
+        renderPhoto(createOriginalScene(id)),
+      ),
     ),
-    {
-      outputPath: "dev/samples/originals/magnetSizes.json",
-      createContent: () => createSizesJson(magnetIds),
-    },
+    { outputPath: GEOMETRY_PATH, createContent: () => createGeometryJson(magnetIds) },
     ...Object.entries(PHOTO_SCENES).map(([id, scene]) =>
       createImageTarget(`dev/samples/photos/${id}.jpg`, JPEG, () => renderPhoto(scene)),
     ),

@@ -1,3 +1,6 @@
+import { CUTOUT_LONG_EDGE_PIXELS } from "./cutouts";
+
+export const ORIGINAL_SIZE = { width: 900, height: 900 };
 const PHOTO_SIZE = { width: 1600, height: 1200 };
 
 /**
@@ -63,3 +66,13 @@ export const PHOTO_SCENES = {
     magnets: [],
   },
 };
+
+/** One magnet seen from the front, centred and at the size of its cutout. */
+export function createOriginalScene(id) {
+  return {
+    ...ORIGINAL_SIZE,
+    surface: "walnut",
+    tiltDegrees: 0,
+    magnets: [{ id, x: 0, y: 0, size: CUTOUT_LONG_EDGE_PIXELS, degrees: 0 }],
+  };
+}
