@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppIcon } from "@/components/common/AppIcon";
 import { useAppTheme } from "@/contexts/AppThemeContext";
+import { usePendingPhotoRecovery } from "@/hooks/capture/usePendingPhotoRecovery";
 import { useTranslation } from "@/hooks/useTranslation";
 import { BoardsScreen } from "@/screens/BoardsScreen";
 import { LibraryScreen } from "@/screens/LibraryScreen";
@@ -29,6 +30,7 @@ export function MainTabs() {
   const { t } = useTranslation();
   const { colors, typography } = useAppTheme();
   const insets = useSafeAreaInsets();
+  usePendingPhotoRecovery();
 
   return (
     <Tabs.Navigator

@@ -2,6 +2,7 @@ import { createDatabase } from "@/repositories/database";
 import { getMetadata } from "@/repositories/metadata";
 import { createAssetService } from "./assets";
 import { createBoardService } from "./boards";
+import { createCaptureService } from "./capture/captureService";
 import { createCollectionService } from "./collection";
 import { createDerivativeService } from "./derivatives";
 import { createMagnetService } from "./magnets";
@@ -23,6 +24,7 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
   const magnets = createMagnetService({ collection, derivatives, settings });
   const boards = createBoardService({ collection, settings });
   const photos = createPhotoService({ photoSource, assets, getTime });
+  const capture = createCaptureService({ assets, assetStore, imageProcessor, magnets });
   const purchases = createPurchaseService({ ...adapters, settings });
   const sync = createSyncService({
     ...adapters,
@@ -43,6 +45,7 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
     magnets,
     boards,
     photos,
+    capture,
     purchases,
     sync,
   };
