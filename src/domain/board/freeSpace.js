@@ -12,7 +12,7 @@ const MAX_INITIAL_SCALE = 1.5;
 /** The number of magnets that a board holds at scale 1 with space left between them. */
 const UNIT_SCALE_CAPACITY = 9;
 /** A magnet shrinks to this share of its preferred scale before it overlaps another. */
-const MIN_SHRINK_RATIO = 0.35;
+const MIN_SHRINK_RATIO = 0.3;
 const GAP_FILL_RATIO = 0.94;
 
 /** A sample's `clearance` is half the edge of the largest free square around it. */
@@ -38,18 +38,27 @@ function markOccupied(samples, { x, y, width, height }) {
   }
 }
 
+function findLargestGap(samples) {
+  const center = maxBy(samples, ({ clearance }) => clearance);
+  return { center, scale: (2 * center.clearance * GAP_FILL_RATIO) / UNIT_LONG_EDGE };
+}
+
 function positionInGaps(entries, newMagnets, preferredScale) {
-  const samples = createSamples();
+  const minScale = clampScale(preferredScale * MIN_SHRINK_RATIO);
+  const frontZ = getFrontZ(entries);
+  let samples = createSamples();
   for (const { magnet, transform } of entries) {
     markOccupied(samples, getMagnetBounds(magnet.aspectRatio, transform));
   }
-  const frontZ = getFrontZ(entries);
 
   return newMagnets.map((magnet, index) => {
-    const sample = maxBy(samples, ({ clearance }) => clearance);
-    const fittingScale = (2 * sample.clearance * GAP_FILL_RATIO) / UNIT_LONG_EDGE;
-    const scale = clampNumber(fittingScale, preferredScale * MIN_SHRINK_RATIO, preferredScale);
-    const pose = createPose(sample, clampScale(scale), 0);
+    let gap = findLargestGap(samples);
+    if (gap.scale < minScale) {
+      // The board is full, so the remaining magnets form a new layer over it.
+      samples = createSamples();
+      gap = findLargestGap(samples);
+    }
+    const pose = createPose(gap.center, clampScale(Math.min(gap.scale, preferredScale)), 0);
     markOccupied(samples, getMagnetBounds(magnet.aspectRatio, pose));
     return { magnetId: magnet.id, ...pose, z: frontZ + index };
   });

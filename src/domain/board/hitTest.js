@@ -36,6 +36,11 @@ function isPointOpaque(point, target) {
   return (digit & (0b1000 >> (bitIndex % BITS_PER_DIGIT))) !== 0;
 }
 
+function isSmall({ aspectRatio, pose }, minEdge) {
+  const { width, height } = getMagnetSize(aspectRatio, pose.scale);
+  return Math.min(width, height) < minEdge;
+}
+
 /**
  * Returns the frontmost target that is opaque at `point`. Failing that, it returns the nearest one
  * that is smaller than `minTouchEdge` and would reach `point` at that size, or else undefined.
@@ -47,8 +52,6 @@ export function findTargetAt(point, targets, minTouchEdge) {
   }
   const getCenterDistance = ({ pose }) => getDistance(point, getPoseCenter(pose));
   return targets
-    .filter(
-      (target) => isPointInBox(point, target, minTouchEdge) && !isPointInBox(point, target, 0),
-    )
+    .filter((target) => isSmall(target, minTouchEdge) && isPointInBox(point, target, minTouchEdge))
     .sort((first, second) => getCenterDistance(first) - getCenterDistance(second))[0];
 }

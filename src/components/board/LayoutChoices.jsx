@@ -1,0 +1,43 @@
+import random from "lodash/random";
+import { useState } from "react";
+import { sortEntriesByAge } from "@/domain/board/entries";
+import { layOutEntries, LAYOUT_NAMES } from "@/domain/layouts";
+import { useTranslation } from "@/hooks/useTranslation";
+import { PreviewChoices } from "./PreviewChoices";
+
+const MAX_PREVIEW_MAGNET_COUNT = 12;
+const MAX_SEED = 2 ** 31 - 1;
+
+function createPreviews({ arrangement, entries, history }, t) {
+  const seed = random(MAX_SEED);
+  const previewEntries = sortEntriesByAge(entries).slice(0, MAX_PREVIEW_MAGNET_COUNT);
+  const options = LAYOUT_NAMES.map((layoutName) => ({
+    key: layoutName,
+    label: t(`layouts.${layoutName}`),
+    background: arrangement.background,
+    entries: layOutEntries(layoutName, previewEntries, seed),
+  }));
+  return { seed, options, currentLayoutName: history.undoSteps[0]?.layoutName };
+}
+
+/** The content of the Auto layout sheet. Each opening draws a new seed for Scatter. */
+export function LayoutChoices({ editor, onClose }) {
+  const { t } = useTranslation();
+  const [{ seed, options, currentLayoutName }] = useState(() =>
+    createPreviews(editor.store.getState(), t),
+  );
+
+  function applyLayout({ key: layoutName }) {
+    onClose();
+    editor.applyLayout(layoutName, seed);
+  }
+
+  return (
+    <PreviewChoices
+      options={options}
+      columnCount={3}
+      selectedKey={currentLayoutName}
+      onSelect={applyLayout}
+    />
+  );
+}
