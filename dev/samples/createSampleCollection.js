@@ -1,8 +1,11 @@
 import { Asset } from "expo-asset";
 import times from "lodash/times";
 import { createCutoutName, createPhotoName } from "@/domain/assetNames";
+import { computeLayout } from "@/domain/layouts";
 import { DEFAULT_CROP_OPTIONS } from "@/vision/cropOptions";
 import { SAMPLE_MAGNETS } from "./sampleMagnets";
+
+const SCATTER_SEED = 5;
 
 const SAMPLE_BOARDS = [
   { name: "Kitchen", backgroundRef: "steel", startIndex: 0, magnetCount: 9 },
@@ -27,16 +30,8 @@ async function createDraft({ cutout, original, rings, ...fields }, assetStore) {
 }
 
 function arrangeMagnets(magnets) {
-  const columnCount = Math.ceil(Math.sqrt(magnets.length));
-  const rowCount = Math.ceil(magnets.length / columnCount);
-  return magnets.map((magnet, index) => ({
-    magnetId: magnet.id,
-    x: ((index % columnCount) + 0.5) / columnCount,
-    y: (Math.floor(index / columnCount) + 0.5) / rowCount,
-    scale: Math.max(0.2, 3.2 / columnCount),
-    rotation: 0,
-    z: index,
-  }));
+  const items = magnets.map((magnet) => ({ ...magnet, magnetId: magnet.id, scale: 1 }));
+  return computeLayout("scatter", items, SCATTER_SEED);
 }
 
 /**
@@ -56,6 +51,6 @@ export async function createSampleCollection(services, assetStore, options) {
     const board = await services.boards.createBoard(sample.name, background);
     const endIndex = sample.startIndex + (placementCount ?? sample.magnetCount);
     const boardMagnets = magnets.slice(sample.startIndex, endIndex);
-    await services.boards.savePlacements(board.id, arrangeMagnets(boardMagnets));
+    await services.boards.saveArrangement(board.id, { transforms: arrangeMagnets(boardMagnets) });
   }
 }

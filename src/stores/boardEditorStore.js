@@ -2,10 +2,10 @@ import { createStore } from "zustand";
 import { getAssetNames } from "@/domain/assetNames";
 import {
   createArrangement,
+  getEditedArrangement,
   invertEdit,
   isEmptyEdit,
   listTransforms,
-  mergeEdits,
   subtractEdit,
 } from "@/domain/board/edits";
 import { listEntries } from "@/domain/board/entries";
@@ -48,7 +48,7 @@ export function createBoardEditor({ boardId, services: { assets, boards }, onSav
       return { arrangement: null, entries: [] };
     }
     const savedArrangement = createArrangement(board, selectBoardPlacements(collection, boardId));
-    const arrangement = mergeEdits(savedArrangement, autosave.getUnsavedEdit());
+    const arrangement = getEditedArrangement(savedArrangement, autosave.getUnsavedEdit());
     return { arrangement, entries: listEntries(listTransforms(arrangement), collection.magnets) };
   }
 

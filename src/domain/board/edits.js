@@ -40,6 +40,11 @@ export function mergeEdits(earlier, later) {
   };
 }
 
+export function getEditedArrangement(arrangement, edit) {
+  const { transforms, background } = mergeEdits(arrangement, edit);
+  return { transforms: pickBy(transforms), background };
+}
+
 /** Returns the parts of `edit` that `other` does not already hold. */
 export function subtractEdit(edit, other) {
   return {

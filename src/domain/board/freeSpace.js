@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import times from "lodash/times";
 import { CANVAS_MARGIN, UNIT_LONG_EDGE } from "@/constants/canvas";
 import { computeLayout } from "@/domain/layouts";
-import { CANVAS_HEIGHT, clampNumber, clampScale, createPose, getMagnetBounds } from "./geometry";
+import { CANVAS_HEIGHT, clampScale, createPose, getMagnetBounds } from "./geometry";
 import { getFrontZ } from "./stacking";
 
 const SAMPLE_COLUMN_COUNT = 37;

@@ -1,0 +1,68 @@
+import { openApp, openTab, queryRows, tapControl } from "../support/app";
+import {
+  createBoard,
+  getBoardMagnets,
+  openBoard,
+  pinchElement,
+  waitForOverlays,
+} from "../support/board";
+import { inspectScreen } from "../support/inspectScreen";
+import { test } from "../support/test";
+
+const LONG_NAME = "Everything from the long summer on the Mediterranean coast";
+
+test("First board", async ({ page }) => {
+  await openApp(page, { magnets: 16 });
+  await openTab(page, "Boards");
+  await inspectScreen(page, "boards-empty");
+  await tapControl(page, "New board");
+  await tapControl(page, "Create");
+  await inspectScreen(page, "boards-name-error");
+  await tapControl(page, "Cancel");
+  await waitForOverlays(page);
+  await createBoard(page, LONG_NAME);
+  await inspectScreen(page, "board-empty");
+  await tapControl(page, "Choose magnets");
+  await tapControl(page, /^Colosseum/, "checkbox");
+  await inspectScreen(page, "board-add-magnets");
+  await page.getByRole("searchbox").fill("Atlantis");
+  await inspectScreen(page, "board-add-no-matches");
+  await tapControl(page, "Show all");
+  await tapControl(page, "Select all");
+  await tapControl(page, "Add 16 magnets");
+  await waitForOverlays(page);
+  await tapControl(page, "Background");
+  await inspectScreen(page, "board-backgrounds");
+  await tapControl(page, "Cork", "radio");
+  await waitForOverlays(page);
+  await tapControl(page, "Add magnets");
+  await inspectScreen(page, "board-add-none-left");
+});
+
+test("Board list and editor", async ({ page }) => {
+  await openApp(page, { magnets: 16, boards: 4, collector: true });
+  await openTab(page, "Boards");
+  await inspectScreen(page, "boards");
+  await tapControl(page, "Options for Kitchen");
+  await inspectScreen(page, "boards-options");
+  await tapControl(page, "Delete board");
+  await inspectScreen(page, "boards-delete");
+  await tapControl(page, "Cancel");
+  await openBoard(page, "Kitchen");
+  await inspectScreen(page, "board");
+  await pinchElement(getBoardMagnets(page, "Mount Fuji"), { factor: 1.15 });
+  await inspectScreen(page, "board-selected");
+  await tapControl(page, "Auto layout");
+  await inspectScreen(page, "board-layouts");
+  await tapControl(page, "Circle", "radio");
+  await waitForOverlays(page);
+  await tapControl(page, "Background");
+  await tapControl(page, /^Use your own photo/);
+  await tapControl(page, "Empty tablecloth");
+  await waitForOverlays(page);
+  await inspectScreen(page, "board-photo-background");
+  await queryRows(page, "PRAGMA query_only = true");
+  await tapControl(page, "Undo");
+  await page.getByRole("button", { name: /^Not saved/ }).waitFor();
+  await inspectScreen(page, "board-save-failed");
+});
