@@ -45,7 +45,7 @@ export function BoardsScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title={t("tabs.boards")} right={<LimitCounter entity="board" />} />
+      <ScreenHeader title={t("tabs.boards")} left={<LimitCounter entity="board" />} />
       {boards.length === 0 ? (
         <EmptyPlaceholder
           illustration="emptyBoards"

@@ -1,4 +1,4 @@
-import { BottomSheetFlatList, BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
@@ -60,7 +60,6 @@ export function MagnetPicker({ magnets, onAdd }) {
     <>
       <View style={styles.searchRow}>
         <SearchField
-          Input={BottomSheetTextInput}
           placeholder={t("magnetPicker.search")}
           value={query}
           style={styles.search}
