@@ -1,6 +1,8 @@
 import { createFakeCloudStore } from "../../../dev/fakeCloudStore";
 import { startFakeDrive } from "../../../test/cloud/fakeDrive";
 import { createFakeICloud } from "../../../test/cloud/fakeICloud";
+import { createTestAdapters } from "../../../test/createTestAdapters";
+import { createTestMagnet, createTestServices } from "../../../test/factories";
 
 const KEY = "v1_magnet-1.json";
 const EVERY_BYTE = Uint8Array.from({ length: 256 }, (_, index) => index);
@@ -126,5 +128,22 @@ describe.each([
 
     expect(putErrorCode ?? entries[0].uploadErrorCode).toBe("cloudStorageFull");
     expect(entries.filter(({ isUploaded }) => isUploaded)).toEqual([]);
+  });
+
+  test("a magnet that one phone has synced can be imported on another", async () => {
+    const createPhone = () =>
+      createTestServices({
+        adapters: createTestAdapters({ cloudStore: store }),
+        settings: { onboardingCompleted: true },
+      });
+    const [oldPhone, newPhone] = [await createPhone(), await createPhone()];
+    const { id, name, cutoutPath } = await createTestMagnet(oldPhone);
+    await oldPhone.sync.requestSync();
+
+    await newPhone.sync.importCollection();
+
+    expect(await newPhone.magnets.getMagnet(id)).toMatchObject({ name });
+    expect(await newPhone.adapters.assetStore.hasFile(cutoutPath)).toBe(true);
+    expect(await newPhone.sync.requestSync()).toMatchObject({ state: "ready", pendingCount: 0 });
   });
 });
