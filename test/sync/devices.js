@@ -1,25 +1,12 @@
-import mapValues from "lodash/mapValues";
-import pick from "lodash/pick";
 import { createDatabase } from "@/repositories/database";
 import { setMetadata } from "@/repositories/metadata";
-import { TABLE_NAMES } from "@/repositories/records";
 import { createFakeCloudStore, FAKE_ACCOUNT_ID } from "../../dev/fakeCloudStore";
 import { createTestAdapters } from "../createTestAdapters";
-import { createTestServices } from "../factories";
+import { createTestMagnet, createTestServices } from "../factories";
+import { interceptMethods, restoreCalls } from "./interception";
 
 const CLOUD_METHOD_NAMES = ["getAccount", "requestAccess", "list", "get", "put", "remove"];
 const START_TIME_MS = Date.UTC(2026, 5, 1);
-
-/** Routes each of `methodNames` through `interceptCall(methodName, firstArgument, runCall)`. */
-export function interceptMethods(target, methodNames, interceptCall) {
-  const methods = mapValues(
-    pick(target, methodNames),
-    (method, methodName) =>
-      (...callArguments) =>
-        interceptCall(methodName, callArguments[0], () => method(...callArguments)),
-  );
-  return { ...target, ...methods };
-}
 
 /** One cloud account and one clock, which any number of devices share. */
 export function createAccount(cloudOptions) {
@@ -39,11 +26,8 @@ async function assignDeviceId(account, { openDatabase }) {
  * `{ methodName, key }`; a test can set `clockSkewMs` and replace `interceptCall`.
  */
 export async function createDevice(account, settings) {
-  const device = {
-    cloudCalls: [],
-    clockSkewMs: 0,
-    interceptCall: (methodName, key, runCall) => runCall(),
-  };
+  const device = { cloudCalls: [], clockSkewMs: 0 };
+  restoreCalls(device);
   const cloudStore = interceptMethods(
     account.cloud,
     CLOUD_METHOD_NAMES,
@@ -87,28 +71,17 @@ export async function syncInOrder(...devices) {
   }
 }
 
-/** Runs `action` once, just before the first call of `methodName` that `device` makes. */
-export function runBeforeCall(device, methodName, action) {
-  let hasRun = false;
-  device.interceptCall = async (calledName, key, runCall) => {
-    if (calledName === methodName && !hasRun) {
-      hasRun = true;
-      await action();
-    }
-    return runCall();
-  };
+/** Returns a device pair that has synced one magnet, with empty call logs. */
+export async function createSyncedPair() {
+  const pair = await createDevicePair();
+  const magnet = await createTestMagnet(pair.phone);
+  await syncInOrder(pair.phone, pair.tablet);
+  pair.phone.cloudCalls = [];
+  pair.tablet.cloudCalls = [];
+  pair.account.nowMs += 1000;
+  return { ...pair, magnet };
 }
 
-export function getCalledKeys({ cloudCalls }, methodName) {
-  return cloudCalls.filter((call) => call.methodName === methodName).map(({ key }) => key);
-}
-
-/** Returns the live rows of each table, in a form that is equal on devices that are in sync. */
-export async function readCollection({ queryRows }) {
-  const collection = {};
-  for (const tableName of Object.values(TABLE_NAMES)) {
-    const rows = await queryRows(`SELECT * FROM ${tableName} WHERE deleted = 0 ORDER BY id`);
-    collection[tableName] = rows.map(({ syncState, ...row }) => row);
-  }
-  return collection;
+export function renameMagnet({ magnets }, magnet, name) {
+  return magnets.updateMagnets([magnet.id], { name });
 }

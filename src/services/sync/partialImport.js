@@ -1,6 +1,6 @@
 import { deleteMetadata, getMetadata, setMetadata } from "@/repositories/metadata";
 import { clearOutbox } from "@/repositories/outbox";
-import { clearRecords, listLiveRecords, TABLE_NAMES } from "@/repositories/records";
+import { clearRecords, findRecords, TABLE_NAMES } from "@/repositories/records";
 import { listVersions } from "@/repositories/versions";
 
 // Present while every local record is a copy made by an unfinished import during onboarding.
@@ -22,7 +22,7 @@ export async function discardPartialImport({ connection, replaceRecords }) {
     return;
   }
   for (const entity of Object.keys(TABLE_NAMES)) {
-    const records = await listLiveRecords(connection, entity);
+    const records = await findRecords(connection, entity, "deleted", [0]);
     const removedRecords = records.map((record) => ({ ...record, deleted: true }));
     // Going through the unit of work updates its subscribers and releases the image files.
     await replaceRecords(entity, removedRecords, records);

@@ -4,10 +4,12 @@ import { getAssetNames } from "@/domain/assetNames";
 import { isEntryDue } from "@/domain/sync/backoff";
 import { encodeRecord } from "@/domain/sync/cloudContent";
 import { getImageKey, getRecordKey } from "@/domain/sync/cloudKeys";
+import { createListing } from "@/domain/sync/cloudListing";
 import { getCloudState } from "@/domain/sync/merge";
 import { clearLastErrors, listOutbox, saveFailedAttempt } from "@/repositories/outbox";
 import { findRecords } from "@/repositories/records";
 import { setSyncState } from "@/repositories/versions";
+import { requireLinkedAccount } from "./accountLink";
 import { reconcileOutbox } from "./reconcileOutbox";
 import { runTransfers } from "./transfers";
 
@@ -74,20 +76,21 @@ async function uploadEntries(run, listing, entries, prepareFile) {
   return { uploadCount, deferredEntries };
 }
 
-/** Uploads the outbox, confirms the uploads with `fetchListing`, and returns the latest listing. */
-export async function pushOutbox(run, initialListing, fetchListing) {
+/** Uploads the outbox, confirms the uploads with a new listing, and returns the latest listing. */
+export async function pushOutbox(run, initialListing) {
   let listing = initialListing;
   await reconcileOutbox(run, listing);
   let entries = await listDueEntries(run);
 
-  for (let passIndex = 0; passIndex < PASS_COUNT; passIndex += 1) {
+  for (let passIndex = 0; passIndex < PASS_COUNT && entries.length > 0; passIndex += 1) {
+    await requireLinkedAccount(run);
     const [imageEntries, recordEntries] = partition(entries, { entity: "asset" });
     const records = await uploadEntries(run, listing, recordEntries, prepareRecord);
     const images = await uploadEntries(run, listing, imageEntries, prepareImage);
     if (records.uploadCount + images.uploadCount === 0) {
       break;
     }
-    listing = await fetchListing();
+    listing = createListing(await run.cloudStore.list());
     await reconcileOutbox(run, listing);
     entries = records.deferredEntries;
   }

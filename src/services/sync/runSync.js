@@ -1,4 +1,3 @@
-import { AppError } from "@/domain/AppError";
 import { createListing, hasCollection } from "@/domain/sync/cloudListing";
 import { summarizeOutbox } from "@/repositories/outbox";
 import { getLinkedAccount, linkAccount } from "./accountLink";
@@ -13,16 +12,9 @@ const INTERRUPTION_STATES = {
   cloudNoAccount: "noAccount",
 };
 
-async function fetchListing({ cloudStore }, accountId) {
-  if (requireAccount(await cloudStore.getAccount()) !== accountId) {
-    throw new AppError("cancelled", "The account changed during the run");
-  }
-  return createListing(await cloudStore.list());
-}
-
-async function exchangeChanges(run, accountId, initialListing) {
+async function exchangeChanges(run, initialListing) {
   const { errorCodes, report } = await pullCollection(run, initialListing, run.rejectedKeys);
-  const listing = await pushOutbox(run, initialListing, () => fetchListing(run, accountId));
+  const listing = await pushOutbox(run, initialListing);
   await collectGarbage(run, listing);
 
   const { lastError } = await run.database.runQuery(summarizeOutbox);
@@ -55,7 +47,7 @@ async function syncCurrentAccount(run) {
     }
     await linkAccount(run, accountId);
   }
-  return exchangeChanges(run, accountId, listing);
+  return exchangeChanges(run, listing);
 }
 
 /** Pulls, merges and pushes once. Returns the outcome: `{ state, errorCode?, accountId?, report? }`. */

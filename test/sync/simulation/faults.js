@@ -1,5 +1,5 @@
 import { AppError } from "@/domain/AppError";
-import { interceptMethods } from "../devices";
+import { interceptMethods } from "../interception";
 
 const CLOUD_ERROR_CODES = ["cloudRefused", "cloudTimeout", "cloudStorageFull", "cloudNoAccount"];
 const CLOUD_FAULT_PROBABILITY = 0.05;

@@ -5,7 +5,7 @@ import isMatch from "lodash/isMatch";
 import { getAssetNames } from "@/domain/assetNames";
 import { createListing } from "@/domain/sync/cloudListing";
 import { createTestImage } from "../../factories";
-import { readCollection } from "../devices";
+import { readCollection } from "../inspection";
 
 function assertLastWriteWon(collection, [winner]) {
   const row = collection[winner.tableName].find(({ id }) => id === winner.id);
@@ -39,8 +39,11 @@ async function assertImagesPresent({ adapters: { assetStore } }, history) {
   }
 }
 
-function assertNoOrphans({ magnets, boards, placements }) {
+function assertNoOrphans({ magnets, boards }, histories) {
   const liveIds = new Set([...magnets, ...boards].map(({ id }) => id));
+  const placements = histories
+    .map(([winner]) => winner)
+    .filter(({ tableName, deleted }) => tableName === "placements" && !deleted);
   for (const { id, magnetId, boardId } of placements) {
     assert(liveIds.has(magnetId) && liveIds.has(boardId), `Placement ${id} is an orphan`);
   }
@@ -63,7 +66,7 @@ export async function assertConverged(devices, cloud, ledger) {
   const collection = await readCollection(devices[0]);
   const histories = ledger.listHistories();
   histories.forEach((history) => assertLastWriteWon(collection, history));
-  assertNoOrphans(collection);
+  assertNoOrphans(collection, histories);
 
   for (const [index, device] of devices.entries()) {
     assert(isEqual(await readCollection(device), collection), `Device ${index} diverged`);

@@ -12,7 +12,7 @@ import { createLedger } from "./ledger";
 const DEVICE_COUNT = 3;
 const STEPS_PER_PHASE = 25;
 const ABSENCE_MS = 60 * DAY_MS;
-const SETTLING_ROUND_COUNT = 6;
+const MAX_SETTLING_ROUND_COUNT = 10;
 // Steps of 0 ms give edits on different devices the same timestamp.
 const SHORT_STEPS_MS = [0, 0, 1, 60_000, 3_600_000];
 const CLOCK_SKEWS_MS = [0, 300_000, 3 * DAY_MS, 400 * DAY_MS].flatMap((skewMs) => [
@@ -93,14 +93,20 @@ async function createWorld(seed) {
   return Object.assign(world, { ledger: createLedger(world.devices), hasFaults: true });
 }
 
+/** Syncs without faults until a whole round transfers and removes nothing. */
 async function settleDevices(world) {
   world.hasFaults = false;
-  for (let roundIndex = 0; roundIndex < SETTLING_ROUND_COUNT; roundIndex += 1) {
+  for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUND_COUNT; roundIndex += 1) {
     for (const device of world.devices) {
+      device.cloudCalls = [];
       world.cloud.completeUploads();
       await device.sync.retrySync();
     }
+    if (world.devices.every(({ cloudCalls }) => cloudCalls.every(({ key }) => !key))) {
+      return;
+    }
   }
+  throw new Error(`Transfers continue after ${MAX_SETTLING_ROUND_COUNT} rounds`);
 }
 
 async function runHistory(seed) {
