@@ -61,6 +61,6 @@ export async function createTestBoard(services, { name = "Kitchen", magnetIds = 
   const transforms = magnetIds.map((magnetId, index) =>
     createTestTransform(magnetId, { z: index }),
   );
-  await services.boards.savePlacements(board.id, transforms);
+  await services.boards.saveArrangement(board.id, { transforms });
   return board;
 }

@@ -43,7 +43,7 @@ function createSnapshotWriter(snapshot, imagesByName) {
     return addRecord("board", { id: getStableId(name), ...fields });
   }
 
-  function savePlacements(boardId, transforms) {
+  function saveArrangement(boardId, { transforms }) {
     for (const transform of transforms) {
       const id = getPlacementId(boardId, transform.magnetId);
       addRecord("placement", { id, boardId, ...transform });
@@ -52,7 +52,7 @@ function createSnapshotWriter(snapshot, imagesByName) {
 
   return {
     magnets: { createMagnets: (drafts) => drafts.map(addMagnet) },
-    boards: { createBoard, savePlacements },
+    boards: { createBoard, saveArrangement },
   };
 }
 

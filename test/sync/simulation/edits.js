@@ -36,7 +36,7 @@ function recropMagnet({ device, magnetId }) {
 
 function moveMagnet({ device, random, boardId, magnetId }) {
   const transform = createTestTransform(magnetId, { x: random.getNumber(0, 1) });
-  return device.boards.savePlacements(boardId, [transform]);
+  return device.boards.saveArrangement(boardId, { transforms: [transform] });
 }
 
 const renameMagnet = ({ device, magnetId, name }) =>
@@ -45,7 +45,7 @@ const deleteMagnet = ({ device, magnetId }) => device.magnets.deleteMagnets([mag
 const renameBoard = ({ device, boardId, name }) => device.boards.renameBoard(boardId, name);
 const deleteBoard = ({ device, boardId }) => device.boards.deleteBoard(boardId);
 const removeFromBoard = ({ device, boardId, magnetId }) =>
-  device.boards.removePlacements(boardId, [magnetId]);
+  device.boards.saveArrangement(boardId, { removedMagnetIds: [magnetId] });
 
 // An edit that is listed several times is that many times as likely.
 const EDITS = [
