@@ -4,5 +4,5 @@ export const MAX_CANDIDATE_COUNT = 40;
 /** A mask that keeps less than this share of the crop is discarded for the plain crop. */
 export const MIN_OPAQUE_SHARE = 0.02;
 
-/** A cutout keeps the photo's resolution up to this size, the width of the largest phones. */
-export const CUTOUT_LONG_EDGE_PX = 1280;
+/** A cutout keeps the photo's resolution up to this size, about the width of a phone's screen. */
+export const CUTOUT_LONG_EDGE_PX = 1024;

@@ -1,5 +1,5 @@
 import meanBy from "lodash/meanBy";
-import sum from "lodash/sum";
+import range from "lodash/range";
 import {
   chainHomographies,
   createRotation,
@@ -7,26 +7,46 @@ import {
   createTranslation,
   transformPoints,
 } from "./homography";
-import { subtractPoints } from "./point";
-import { getSignedArea, mapEdges, resamplePolygon } from "./polygon";
+import { rotatePoint } from "./point";
+import { resamplePolygon } from "./polygon";
 
-const ERROR_SAMPLE_COUNT = 64;
+const ERROR_SAMPLE_COUNT = 48;
+const ARC_STEP = Math.PI / 80;
 
-/** The area-weighted mean of `getTriangleMean` over the triangles from the origin to each edge. */
-function averageOverArea(points, getTriangleMean) {
-  const terms = mapEdges(
-    points,
-    (start, end) => ((start.x * end.y - end.x * start.y) / 2) * getTriangleMean(start, end),
+/** Points on a circle about the origin, both ends included. Angles are clockwise radians. */
+export function createArc(radius, startAngle, sweepAngle) {
+  const stepCount = Math.round(sweepAngle / ARC_STEP);
+  return range(stepCount + 1).map((index) =>
+    rotatePoint({ x: radius, y: 0 }, startAngle + (sweepAngle * index) / stepCount),
   );
-  return sum(terms) / getSignedArea(points);
 }
 
-function getSecondMoment(points, firstAxis, secondAxis) {
-  return averageOverArea(points, (start, end) => {
-    const sameVertex = start[firstAxis] * start[secondAxis] + end[firstAxis] * end[secondAxis];
-    const crossVertex = start[firstAxis] * end[secondAxis] + end[firstAxis] * start[secondAxis];
-    return sameVertex / 6 + crossVertex / 12;
+export function createCircle(radius) {
+  return createArc(radius, 0, 2 * Math.PI).slice(1);
+}
+
+/** Integrates over the triangles between the origin and each edge. */
+function getAreaMoments(points) {
+  const sums = { area: 0, x: 0, y: 0, xx: 0, xy: 0, yy: 0 };
+  points.forEach((end, index) => {
+    const start = points.at(index - 1);
+    const area = (start.x * end.y - end.x * start.y) / 2;
+    const x = start.x + end.x;
+    const y = start.y + end.y;
+    sums.area += area;
+    sums.x += (area * x) / 3;
+    sums.y += (area * y) / 3;
+    sums.xx += (area * (x * x + start.x * start.x + end.x * end.x)) / 12;
+    sums.xy += (area * (x * y + start.x * start.y + end.x * end.y)) / 12;
+    sums.yy += (area * (y * y + start.y * start.y + end.y * end.y)) / 12;
   });
+  const center = { x: sums.x / sums.area, y: sums.y / sums.area };
+  return {
+    center,
+    varianceX: sums.xx / sums.area - center.x ** 2,
+    varianceY: sums.yy / sums.area - center.y ** 2,
+    covariance: sums.xy / sums.area - center.x * center.y,
+  };
 }
 
 /**
@@ -35,15 +55,7 @@ function getSecondMoment(points, firstAxis, secondAxis) {
  * the boundary from the ellipse, as a fraction of the radius.
  */
 export function fitEllipse(points) {
-  const center = {
-    x: averageOverArea(points, (start, end) => (start.x + end.x) / 3),
-    y: averageOverArea(points, (start, end) => (start.y + end.y) / 3),
-  };
-  const centeredPoints = points.map((point) => subtractPoints(point, center));
-  const varianceX = getSecondMoment(centeredPoints, "x", "x");
-  const varianceY = getSecondMoment(centeredPoints, "y", "y");
-  const covariance = getSecondMoment(centeredPoints, "x", "y");
-
+  const { center, varianceX, varianceY, covariance } = getAreaMoments(points);
   const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
   const eigenvalueGap = Math.hypot(2 * covariance, varianceX - varianceY);
   const majorRadius = Math.sqrt(2 * (varianceX + varianceY + eigenvalueGap));

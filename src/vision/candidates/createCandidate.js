@@ -1,6 +1,6 @@
 import range from "lodash/range";
 import { scaleQuad } from "@/utils/geometry/quad";
-import { getCropCorners } from "../perspective/getCropCorners";
+import { frameMagnet } from "../perspective/frameMagnet";
 import { normalizePoints } from "../photoCoordinates";
 import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
 import { decodeRings, encodeRings } from "../ringEncoding";
@@ -16,12 +16,11 @@ function findClipScale(corners, { width, height }) {
 
 /** `shape` is `{ outline, holes, quad }` in pixels. `quad` and `planePose` may be null. */
 export function createCandidate(cv, shape, planePose, photo) {
-  const rings = encodeRings(cv, shape, photo);
-  const [outline] = decodeRings(rings, photo);
-  const { corners, aspectRatio } = getCropCorners({ outline, quad: shape.quad }, planePose, photo);
+  const { outline, corners, aspectRatio } = frameMagnet(shape, planePose, photo);
+  const rings = encodeRings(cv, { outline, holes: shape.holes }, photo);
   const clipScale = findClipScale(corners, photo) ?? CLIP_SCALES.at(-1);
   return {
-    outline: normalizePoints(outline, photo),
+    outline: normalizePoints(decodeRings(rings, photo)[0], photo),
     cropQuad: normalizePoints(scaleQuad(corners, 1 / clipScale), photo),
     cropOptions: {
       ...DEFAULT_CROP_OPTIONS,

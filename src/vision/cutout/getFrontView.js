@@ -1,5 +1,4 @@
-import range from "lodash/range";
-import { fitEllipse } from "@/utils/geometry/ellipse";
+import { createCircle, fitEllipse } from "@/utils/geometry/ellipse";
 import {
   chainHomographies,
   createRotation,
@@ -9,12 +8,11 @@ import {
   invertHomography,
   transformPoints,
 } from "@/utils/geometry/homography";
-import { getDistance, rotatePoint } from "@/utils/geometry/point";
+import { getDistance } from "@/utils/geometry/point";
 import { mapEdges } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
 import { getClippedRings } from "./getClippedRings";
 
-const CIRCLE_VERTEX_COUNT = 180;
 const MAX_DISC_ERROR = 0.03;
 
 /** The smallest size with `aspectRatio` at which no side of the quad loses resolution. */
@@ -69,9 +67,6 @@ function getRoundView({ corners, size, rings: [outline], angle }) {
       ? ellipse.toUnitCircle
       : createScaling(2 / size.width, 2 / size.height);
   const radius = Math.max(size.width, size.height) / 2;
-  const circle = range(CIRCLE_VERTEX_COUNT).map((index) =>
-    rotatePoint({ x: radius, y: 0 }, (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT),
-  );
   return {
     photoToView: chainHomographies(
       photoToRectangle,
@@ -79,7 +74,7 @@ function getRoundView({ corners, size, rings: [outline], angle }) {
       createScaling(radius),
       createRotation(angle),
     ),
-    rings: [circle],
+    rings: [createCircle(radius)],
     isOpaque: false,
   };
 }

@@ -1,30 +1,34 @@
-// Lens blur and JPEG chroma subsampling mix the surface's colour this far into the magnet.
-const FRINGE_WIDTH_PX = 2;
-const WINDOW_SIZE_PX = 2 * (FRINGE_WIDTH_PX + 2) + 1;
+const WINDOW_SIZE_PX = 5;
 
-// Out of 255. With fewer interior pixels in the window, an 8-bit mean is too coarse.
-const MIN_INTERIOR_WEIGHT = 16;
+// A larger cutout is a close-up with a softer edge. It gets a wider band, at half the resolution.
+const MAX_FULL_RESOLUTION_PIXEL_COUNT = 400 * 400;
+
+/** Normalised convolution: the mean of the `interior` colours near each pixel, and their weight. */
+function spreadInteriorColors(cv, colors, interior, reduction) {
+  const { width, height } = colors;
+  const size = { width: Math.ceil(width / reduction), height: Math.ceil(height / reduction) };
+  const resizeTo = (target, source) =>
+    reduction === 1 ? source : cv.resizeMatrix(source, target, "nearest");
+
+  const mask = resizeTo(size, interior);
+  const weight = cv.applyBoxBlur(mask, WINDOW_SIZE_PX);
+  const colorSum = cv.applyBoxBlur(cv.applyMask(resizeTo(size, colors), mask), WINDOW_SIZE_PX);
+  const meanColors = cv.divideMatrices(colorSum, cv.mergeChannels([weight, weight, weight]), 255);
+  return { meanColors: resizeTo(colors, meanColors), weight: resizeTo(colors, weight) };
+}
 
 /**
- * Replaces the colours along the edge of `alpha` with the mean of the nearby interior colours.
- * Parts that are too thin to have an interior keep theirs, and the rest of the surface turns black.
+ * Lens blur and JPEG compression mix the surface's colour into the magnet's edge. This replaces
+ * the colours along the edge of `alpha` with those just inside it. Parts that are too thin to have
+ * an interior keep theirs, and the rest of the surface turns black.
  */
-export function removeFringe(cv, colors, alpha, checkpoint) {
-  return cv.runInAsyncScope(async () => {
-    const { width, height } = alpha;
-    // The padding makes the border of the image an edge too.
-    const padded = cv.padMatrix(cv.compareValues(alpha, ">", 127), 1);
-    const eroded = cv.applyMorphology(padded, "erode", FRINGE_WIDTH_PX);
-    const interior = cv.cropMatrix(eroded, { x: 1, y: 1, width, height });
-    const weight = cv.applyBoxBlur(interior, WINDOW_SIZE_PX);
-    await checkpoint();
-
-    const colorSum = cv.applyBoxBlur(cv.applyMask(colors, interior), WINDOW_SIZE_PX);
-    await checkpoint();
-    const meanColors = cv.divideMatrices(colorSum, cv.mergeChannels([weight, weight, weight]), 255);
-    await checkpoint();
-
-    const thinParts = cv.getMinimum(alpha, cv.compareValues(weight, "<", MIN_INTERIOR_WEIGHT));
+export function removeFringe(cv, colors, alpha) {
+  return cv.runInScope(() => {
+    const isLarge = alpha.width * alpha.height > MAX_FULL_RESOLUTION_PIXEL_COUNT;
+    const opaque = cv.compareValues(alpha, "==", 255);
+    const interior = isLarge ? cv.applyMorphology(opaque, "erode", 1, "square") : opaque;
+    const { meanColors, weight } = spreadInteriorColors(cv, colors, interior, isLarge ? 2 : 1);
+    const thinParts = cv.applyMask(alpha, cv.compareValues(weight, "==", 0));
     return cv.selectByMask(cv.getMaximum(interior, thinParts), colors, meanColors);
   });
 }

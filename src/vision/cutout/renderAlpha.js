@@ -1,9 +1,9 @@
 // OpenCV's anti-aliased fill grows the shape, so coverage comes from a larger binary fill.
-const SUPERSAMPLING = 3;
-const FEATHER_SIGMA_PX = 0.7;
+const SUPERSAMPLING = 2;
+const FEATHER_WIDTH_PX = 3;
 
-// Coverage below this becomes transparent, which moves the edge inwards by a third of a pixel.
-const MIN_COVERAGE = 0.35;
+// Coverage below this becomes transparent, which moves the edge inwards by half a pixel.
+const MIN_COVERAGE = 0.4;
 
 /** Returns the smooth alpha channel of `rings`, an outline and its holes. */
 export function renderAlpha(cv, rings, size) {
@@ -13,7 +13,10 @@ export function renderAlpha(cv, rings, size) {
       ring.map(({ x, y }) => ({ x: x * SUPERSAMPLING - 0.5, y: y * SUPERSAMPLING - 0.5 })),
     );
     const coverage = cv.resizeMatrix(cv.fillPolygons(fineSize, fineRings), size, "area");
+
+    // The padding feathers the edges that run along the border of the image like any other.
+    const padded = cv.applyBoxBlur(cv.padMatrix(coverage, 1), FEATHER_WIDTH_PX);
     const gain = 1 / (1 - MIN_COVERAGE);
-    return cv.scaleValues(cv.applyGaussianBlur(coverage, FEATHER_SIGMA_PX), gain, 255 * (1 - gain));
+    return cv.scaleValues(cv.cropMatrix(padded, { x: 1, y: 1, ...size }), gain, 255 * (1 - gain));
   });
 }

@@ -6,6 +6,9 @@ import { renderAlpha } from "./renderAlpha";
 
 const MAX_SUPERSAMPLING = 3;
 
+// A small cutout is shown enlarged, where the sharpness of cubic interpolation is worth its cost.
+const MAX_CUBIC_PIXEL_COUNT = 400 * 400;
+
 /** Resamples the rectangle `bounds` of the cutout. A small preview averages several samples. */
 function warpColors(cv, image, { cutoutToPhoto, scale }, bounds) {
   const supersampling = clamp(Math.floor(1 / scale), 1, MAX_SUPERSAMPLING);
@@ -18,10 +21,9 @@ function warpColors(cv, image, { cutoutToPhoto, scale }, bounds) {
     createTranslation(-0.5, -0.5),
   );
   const size = { width: bounds.width * supersampling, height: bounds.height * supersampling };
-  // Cubic interpolation keeps detail when enlarging, and only adds aliasing when reducing.
-  const interpolation = scale < 1 ? "linear" : "cubic";
+  const interpolation = size.width * size.height > MAX_CUBIC_PIXEL_COUNT ? "linear" : "cubic";
   const samples = cv.warpPerspective(image, sampleToPhoto, size, { interpolation });
-  return cv.resizeMatrix(samples, bounds, "area");
+  return supersampling === 1 ? samples : cv.resizeMatrix(samples, bounds, "area");
 }
 
 /** Resolves to the RGBA cutout of `crop`, cropped to the bounds of its alpha. */
@@ -42,6 +44,6 @@ export async function renderCutout(job, crop, maxLongEdge) {
 
   const colors = warpColors(cv, image, layout, bounds);
   await checkpoint();
-  const cleanColors = layout.isOpaque ? colors : await removeFringe(cv, colors, alpha, checkpoint);
+  const cleanColors = layout.isOpaque ? colors : removeFringe(cv, colors, alpha);
   return cv.mergeChannels([cleanColors, alpha]);
 }

@@ -16,7 +16,7 @@ const FULL_FRAME_DIAGONAL_MM = 43.27;
 const MAX_VIEWING_ANGLE = (80 * Math.PI) / 180;
 
 export const MAX_SLOPE = 3;
-export const FRONTAL_POSE = { slopeX: 0, slopeY: 0, focalLength35mm: 28 };
+export const FRONTAL_POSE = { slopeX: 0, slopeY: 0, focalLength35mm: 31 };
 
 /** Maps a pixel to (x, y) of its viewing ray (x, y, 1). 35 mm equivalence uses the diagonal. */
 function getPhotoToRay(focalLength35mm, { width, height }) {

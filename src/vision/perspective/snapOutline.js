@@ -1,0 +1,109 @@
+// Where a magnet's picture matches the surface, its measured outline has small dents and bumps.
+// An outline that is otherwise exactly a rounded rectangle or an ellipse is replaced by that shape.
+// Wavy edges leave too few points on the shape, and tabs and notches deviate too far from it.
+import mean from "lodash/mean";
+import sortBy from "lodash/sortBy";
+import zipWith from "lodash/zipWith";
+import { createArc, createCircle, fitEllipse } from "@/utils/geometry/ellipse";
+import { invertHomography, transformPoint, transformPoints } from "@/utils/geometry/homography";
+import { addPoints, getDistance, scalePoint } from "@/utils/geometry/point";
+import { getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
+import { getRectangleCorners } from "@/utils/geometry/quad";
+
+const SAMPLE_COUNT = 120;
+const MIN_INLIER_SHARE = 0.75;
+const MIN_TOLERANCE_PX = 1;
+
+// Fractions of the outline's size, the square root of its area.
+const MIN_TOLERANCE_RATIO = 0.0025;
+const MAX_DEFECT_RATIO = 0.05;
+
+const MAX_ELLIPSE_ERROR = 0.02;
+const ELLIPSE_REFIT_COUNT = 3;
+
+function getSize(outline) {
+  return Math.sqrt(getPolygonArea(outline));
+}
+
+/** How far a point of `outline`, given in pixels, may be from the shape, relative to its size. */
+export function getSnapTolerance(outline) {
+  return Math.max(MIN_TOLERANCE_PX / getSize(outline), MIN_TOLERANCE_RATIO);
+}
+
+function hasOnlySmallDefects(distances, size, tolerance) {
+  const inlierCount = distances.filter((distance) => distance < tolerance * size).length;
+  return (
+    inlierCount >= MIN_INLIER_SHARE * distances.length &&
+    Math.max(...distances) < MAX_DEFECT_RATIO * size
+  );
+}
+
+/** The middle of an arc of radius r is (2 − √2) r from its corner, as a Manhattan distance. */
+function getCornerRadius(outline, corner) {
+  const distances = outline.map(({ x, y }) => Math.abs(x - corner.x) + Math.abs(y - corner.y));
+  return Math.min(...distances) / (2 - Math.SQRT2);
+}
+
+function getDistanceToRoundedRectangle(point, centerBounds, radius) {
+  const { x, y, width, height } = centerBounds;
+  const excessX = Math.abs(point.x - x - width / 2) - width / 2;
+  const excessY = Math.abs(point.y - y - height / 2) - height / 2;
+  const isAtCorner = excessX > 0 && excessY > 0;
+  return Math.abs(
+    (isAtCorner ? Math.hypot(excessX, excessY) : Math.max(excessX, excessY)) - radius,
+  );
+}
+
+/** `outline` is a level front view, and `bounds` its four fitted sides. */
+export function snapToRoundedRectangle(outline, bounds, tolerance) {
+  const radii = getRectangleCorners(bounds).map((corner) => getCornerRadius(outline, corner));
+  const radius = Math.min(mean(sortBy(radii).slice(1, 3)), bounds.width / 2, bounds.height / 2);
+  const centerBounds = {
+    x: bounds.x + radius,
+    y: bounds.y + radius,
+    width: bounds.width - 2 * radius,
+    height: bounds.height - 2 * radius,
+  };
+  const distances = resamplePolygon(outline, SAMPLE_COUNT).map((point) =>
+    getDistanceToRoundedRectangle(point, centerBounds, radius),
+  );
+  if (!hasOnlySmallDefects(distances, getSize(outline), tolerance)) {
+    return outline;
+  }
+  return getRectangleCorners(centerBounds).flatMap((center, index) => {
+    const startAngle = Math.PI + (index * Math.PI) / 2;
+    return createArc(radius, startAngle, Math.PI / 2).map((point) => addPoints(center, point));
+  });
+}
+
+function projectOntoEllipse(points, { toUnitCircle }) {
+  const fromUnitCircle = invertHomography(toUnitCircle);
+  return transformPoints(toUnitCircle, points).map((point) =>
+    transformPoint(fromUnitCircle, scalePoint(point, 1 / Math.hypot(point.x, point.y))),
+  );
+}
+
+/** Fits again with the farthest samples moved onto `ellipse`, where they no longer pull on it. */
+function refitWithoutOutliers(samples, ellipse) {
+  const projections = projectOntoEllipse(samples, ellipse);
+  const distances = zipWith(samples, projections, getDistance);
+  const limit = sortBy(distances)[Math.floor(MIN_INLIER_SHARE * samples.length)];
+  return fitEllipse(
+    samples.map((point, index) => (distances[index] < limit ? point : projections[index])),
+  );
+}
+
+export function snapToEllipse(outline, tolerance) {
+  const samples = resamplePolygon(outline, SAMPLE_COUNT);
+  let ellipse = fitEllipse(samples);
+  if (ellipse.error > MAX_ELLIPSE_ERROR) {
+    return outline;
+  }
+  for (let iteration = 0; iteration < ELLIPSE_REFIT_COUNT; iteration += 1) {
+    ellipse = refitWithoutOutliers(samples, ellipse);
+  }
+  const distances = zipWith(samples, projectOntoEllipse(samples, ellipse), getDistance);
+  return hasOnlySmallDefects(distances, getSize(samples), tolerance)
+    ? transformPoints(invertHomography(ellipse.toUnitCircle), createCircle(1))
+    : outline;
+}
