@@ -1,10 +1,10 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TextButton } from "@/components/button/TextButton";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/hooks/useTranslation";
 
 const NOTICES = {
@@ -27,10 +27,7 @@ export function PurchaseNotice({ kind, onRetry }) {
   const { colors } = useAppTheme();
   const { icon, tone } = NOTICES[kind];
   const title = t(`upgrade.notices.${kind}.title`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>

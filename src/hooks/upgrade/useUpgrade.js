@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useEffect, useState } from "react";
 import { useServices } from "@/contexts/ServicesContext";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
@@ -21,6 +22,12 @@ export function useUpgrade() {
     setOutcome(await sendRequest());
   });
   const runningAction = isRunning ? action : null;
+
+  useEffect(() => {
+    if (isUnlocked && !wasUnlockedOnOpen) {
+      notificationAsync(NotificationFeedbackType.Success);
+    }
+  }, [isUnlocked, wasUnlockedOnOpen]);
 
   function getUnlockKind() {
     if (wasUnlockedOnOpen) {
