@@ -63,3 +63,10 @@ test("Upgrade: price and restore", async ({ page }) => {
   await tapControl(page, "Restore purchase");
   await inspectState(page, "restored", "Purchase restored");
 });
+
+test("Upgrade: after a blocked action", async ({ page }) => {
+  await openApp(page, { magnets: 0, boards: 2 });
+  await openTab(page, "Boards");
+  await tapControl(page, "New board");
+  await inspectState(page, "board-limit", BUY_LABEL);
+});
