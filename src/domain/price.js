@@ -6,6 +6,8 @@ const GROUP_SIZE = 3;
 
 // A symbol such as "€" or "NT$", or a unit that Chinese, Japanese or Korean writes after a price.
 const CURRENCY_SIGN = /^(?:[a-z]{1,2}\$|\p{Sc})|(?:\p{Sc}|[円元块塊원])$/iu;
+// An apostrophe marks the decimals in Spain ("4'50") and the thousands in Switzerland ("1'200").
+const DIGITS_AND_SEPARATORS = /^[\d.,' ]+$/;
 const MINUS_SIGN = /^[-−–] ?\p{Sc}?[\d.,]/u;
 // Only the signs that name one currency. "$", "¥" and "元" each name several.
 const CURRENCIES_BY_SIGN = { "€": "EUR", "£": "GBP", 円: "JPY", "₩": "KRW", 원: "KRW" };
@@ -34,8 +36,7 @@ function hasDecimalSeparator(digitGroups, separators, locale) {
   if (separators.length > 1) {
     return lastSeparator !== separators[0];
   }
-  // An apostrophe marks the decimals in Spain ("4'50") and the thousands in Switzerland ("1'200").
-  const isGroupSeparator = [getSeparators(locale).groupSeparator, "'"].includes(lastSeparator);
+  const isGroupSeparator = lastSeparator === foldPriceText(getSeparators(locale).groupSeparator);
   return !(isGroupSeparator && isValidInteger(digitGroups, separators));
 }
 
@@ -58,7 +59,7 @@ export function parsePrice(text, locale) {
     return { price: null };
   }
   const amount = foldedText.replace(CURRENCY_SIGN, "").trim();
-  if (!/^[\d.,' ]+$/.test(amount) || !/\d/.test(amount)) {
+  if (!DIGITS_AND_SEPARATORS.test(amount) || !/\d/.test(amount)) {
     return { errorCode: MINUS_SIGN.test(amount) ? "priceNegative" : "priceInvalid" };
   }
 
