@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "@/constants/theme";
 
-/** A line of chips that scrolls sideways. With `isUnderField` it extends over the form's gutters. */
-export function ChipRow({ isUnderField, children }) {
+/** A line of chips that scrolls sideways. With `isFullBleed` it extends over its parent's gutters. */
+export function ChipRow({ isFullBleed, children }) {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, isUnderField && styles.underField]}
+      style={[styles.row, isFullBleed && styles.fullBleed]}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -18,6 +18,6 @@ export function ChipRow({ isUnderField, children }) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0 },
-  underField: { marginTop: SPACING.xs, marginBottom: -SPACING.sm, marginHorizontal: -SPACING.lg },
+  fullBleed: { marginHorizontal: -SPACING.lg },
   content: { alignItems: "center", gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

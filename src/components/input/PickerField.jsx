@@ -8,7 +8,8 @@ import { useAppTheme } from "@/contexts/AppThemeContext";
 import { useTranslation } from "@/hooks/useTranslation";
 import { TextField } from "./TextField";
 
-const FIELD_HEIGHT = 56;
+// Paper leaves this much room above the outline for the floating label.
+const LABEL_CLEARANCE = 6;
 
 /** Looks like a `TextField` and opens a picker. With `onClear`, a `value` gets a clear button. */
 export function PickerField({
@@ -25,9 +26,10 @@ export function PickerField({
   const { fonts } = useAppTheme();
   const isClearable = Boolean(value && onClear);
 
-  function renderValue() {
+  function renderValue({ style: inputStyle, onLayout }) {
+    const { height } = StyleSheet.flatten(inputStyle);
     return (
-      <View style={styles.content}>
+      <View style={[styles.content, { minHeight: height }]} onLayout={onLayout}>
         <AppText numberOfLines={1} adjustsFontSizeToFit style={[fonts.bodyLarge, styles.value]}>
           {value}
         </AppText>
@@ -65,11 +67,15 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: FIELD_HEIGHT,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
   value: { flex: 1 },
   icon: { width: ICON_SIZES.medium },
-  clear: { position: "absolute", right: 0, top: SPACING.md, width: TOUCH_TARGET_SIZE },
+  clear: {
+    position: "absolute",
+    right: 0,
+    top: LABEL_CLEARANCE,
+    height: TOUCH_TARGET_SIZE + SPACING.xs,
+  },
 });

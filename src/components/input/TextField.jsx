@@ -4,8 +4,8 @@ import { AppText } from "@/components/common/AppText";
 import { SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
 
-/** An outlined input on a surface, with `errorMessage` beneath it. Other props go to Paper. */
-export function TextField({ label, errorMessage, style, inputStyle, ...inputProps }) {
+/** An outlined input, over its `errorMessage` and `counter`. Other props go to Paper. */
+export function TextField({ label, errorMessage, counter, style, inputStyle, ...inputProps }) {
   const { colors } = useAppTheme();
 
   return (
@@ -18,15 +18,28 @@ export function TextField({ label, errorMessage, style, inputStyle, ...inputProp
         style={[{ backgroundColor: colors.surface }, inputStyle]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <AppText role="alert" variant="caption" color="error" style={styles.error}>
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <View style={styles.notes}>
+        {errorMessage ? (
+          <AppText role="alert" variant="caption" color="error" style={[styles.note, styles.error]}>
+            {errorMessage}
+          </AppText>
+        ) : null}
+        {counter ? (
+          <AppText
+            variant="caption"
+            color={errorMessage ? "error" : "onSurfaceVariant"}
+            style={styles.note}
+          >
+            {counter}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
+  notes: { flexDirection: "row", justifyContent: "flex-end" },
+  error: { flex: 1 },
+  note: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
 });

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { ChipButton } from "@/components/button/ChipButton";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { SPACING } from "@/constants/theme";
@@ -18,26 +17,6 @@ export function FilterSection({ icon, title, children }) {
   );
 }
 
-/** A wrapping group of chips, one for each of `labels`. `children` follow the last chip. */
-export function ChoiceChips({ labels, role = "checkbox", isChecked, onPress, children }) {
-  return (
-    <View style={styles.chips}>
-      {labels.map((label) => (
-        <ChipButton
-          key={label}
-          role={role}
-          aria-checked={isChecked(label)}
-          label={label}
-          icon={isChecked(label) ? "check" : undefined}
-          isActive={isChecked(label)}
-          onPress={() => onPress(label)}
-        />
-      ))}
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   section: { gap: SPACING.xs },
   title: {
@@ -46,5 +25,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });

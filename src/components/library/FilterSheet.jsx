@@ -3,13 +3,15 @@ import { StyleSheet } from "react-native";
 import { AppButton } from "@/components/button/AppButton";
 import { AppText } from "@/components/common/AppText";
 import { CheckboxRow } from "@/components/input/CheckboxRow";
+import { ChipRow } from "@/components/input/ChipRow";
 import { FormLayout } from "@/components/input/FormLayout";
 import { SheetModal } from "@/components/sheet/SheetModal";
 import { FIELD_ICONS } from "@/constants/magnetFields";
 import { SPACING } from "@/constants/theme";
 import { useFilterForm } from "@/hooks/library/useFilterForm";
 import { useTranslation } from "@/hooks/useTranslation";
-import { ChoiceChips, FilterSection } from "./FilterSection";
+import { ChoiceChips } from "./ChoiceChips";
+import { FilterSection } from "./FilterSection";
 import { PlaceFilter } from "./PlaceFilter";
 import { PriceFilter } from "./PriceFilter";
 
@@ -44,11 +46,13 @@ function FilterForm({ filters, countResults, onSubmit }) {
       )}
       {options.years.length > 0 && (
         <FilterSection icon={FIELD_ICONS.date} title={t("filters.year")}>
-          <ChoiceChips
-            labels={options.years}
-            isChecked={(year) => values.years.includes(year)}
-            onPress={(year) => setValue("years", xor(values.years, [year]))}
-          />
+          <ChipRow isFullBleed>
+            <ChoiceChips
+              labels={options.years}
+              isChecked={(year) => values.years.includes(year)}
+              onPress={(year) => setValue("years", xor(values.years, [year]))}
+            />
+          </ChipRow>
         </FilterSection>
       )}
       {options.currencies.length > 0 && (

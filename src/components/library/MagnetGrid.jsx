@@ -47,7 +47,10 @@ export const MagnetGrid = memo(function MagnetGrid({ groups, criteria, selection
       isSelecting ? toggleMagnets([magnetId]) : navigation.navigate("MagnetDetail", { magnetId }),
     [isSelecting, toggleMagnets, navigation],
   );
-  const handleLongPress = useCallback((magnetId) => startSelecting([magnetId]), [startSelecting]);
+  const handleLongPress = useCallback(
+    (magnetId) => (isSelecting ? toggleMagnets([magnetId]) : startSelecting([magnetId])),
+    [isSelecting, toggleMagnets, startSelecting],
+  );
 
   function getCaption({ place, purchaseDate }) {
     return criteria.grouping === "place" ? purchaseDate && formatShortDate(purchaseDate) : place;
@@ -69,7 +72,7 @@ export const MagnetGrid = memo(function MagnetGrid({ groups, criteria, selection
             isSelectable={isSelecting}
             isSelected={isSelecting && selectedIds.has(magnet.id)}
             onPress={handlePress}
-            onLongPress={isSelecting ? undefined : handleLongPress}
+            onLongPress={handleLongPress}
           />
         ))}
       </GridRow>

@@ -1,13 +1,16 @@
 import unionBy from "lodash/unionBy";
 import xorBy from "lodash/xorBy";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { TextButton } from "@/components/button/TextButton";
 import { AppText } from "@/components/common/AppText";
 import { SearchField } from "@/components/input/SearchField";
 import { FIELD_ICONS } from "@/constants/magnetFields";
+import { SPACING } from "@/constants/theme";
 import { getPlaceKey, searchPlaces } from "@/domain/places";
 import { useTranslation } from "@/hooks/useTranslation";
-import { ChoiceChips, FilterSection } from "./FilterSection";
+import { ChoiceChips } from "./ChoiceChips";
+import { FilterSection } from "./FilterSection";
 
 const INITIAL_CHIP_COUNT = 6;
 const CHIP_COUNT_STEP = 30;
@@ -32,18 +35,23 @@ export function PlaceFilter({ places, selectedLabels, onChange }) {
       {matchingLabels.length === 0 && (
         <AppText color="onSurfaceVariant">{t("filters.noPlaces")}</AppText>
       )}
-      <ChoiceChips
-        labels={unionBy(matchingLabels.slice(0, chipCount), selectedLabels, getPlaceKey)}
-        isChecked={(label) => selectedKeys.includes(getPlaceKey(label))}
-        onPress={(label) => onChange(xorBy(selectedLabels, [label], getPlaceKey))}
-      >
+      <View style={styles.chips}>
+        <ChoiceChips
+          labels={unionBy(matchingLabels.slice(0, chipCount), selectedLabels, getPlaceKey)}
+          isChecked={(label) => selectedKeys.includes(getPlaceKey(label))}
+          onPress={(label) => onChange(xorBy(selectedLabels, [label], getPlaceKey))}
+        />
         {matchingLabels.length > chipCount && (
           <TextButton
             label={t("filters.morePlaces")}
             onPress={() => setChipCount(chipCount + CHIP_COUNT_STEP)}
           />
         )}
-      </ChoiceChips>
+      </View>
     </FilterSection>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+});

@@ -1,6 +1,7 @@
-import { BottomSheetFlatList, BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
@@ -42,6 +43,7 @@ function CurrencyRow({ currency: { code, name, isWithdrawn }, isChecked, onPress
 function CurrencyList({ value, onSelect }) {
   const { t, language } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const magnets = useCollectionStore((collection) => collection.magnets);
   const lastCurrency = useSettingsStore((settings) => settings.lastCurrency);
   const [query, setQuery] = useState("");
@@ -59,7 +61,6 @@ function CurrencyList({ value, onSelect }) {
   return (
     <>
       <SearchField
-        Input={BottomSheetTextInput}
         placeholder={t("magnetEdit.searchCurrencies")}
         value={query}
         style={styles.search}
@@ -77,7 +78,9 @@ function CurrencyList({ value, onSelect }) {
           </AppText>
         }
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+        contentContainerStyle={{
+          paddingBottom: Math.max(insets.bottom, keyboardHeight) + SPACING.lg,
+        }}
       />
     </>
   );

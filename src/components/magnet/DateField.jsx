@@ -1,20 +1,32 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { ChipButton } from "@/components/button/ChipButton";
-import { ChipRow } from "@/components/input/ChipRow";
 import { PickerField } from "@/components/input/PickerField";
 import { FIELD_ICONS } from "@/constants/magnetFields";
 import { toCalendarDate } from "@/domain/dates";
 import { useFormField } from "@/hooks/useFormField";
 import { useTranslation } from "@/hooks/useTranslation";
 import { PurchaseDatePicker } from "./PurchaseDatePicker";
+import { SuggestionRow } from "./SuggestionRow";
+
+function listSuggestions(takenOn, { t, formatShortDate }) {
+  const today = {
+    value: toCalendarDate(new Date()),
+    label: t("magnetEdit.today"),
+    icon: "calendar-today",
+  };
+  if (!takenOn || takenOn >= today.value) {
+    return [today];
+  }
+  const label = t("magnetEdit.photoDate", { date: formatShortDate(takenOn) });
+  return [{ value: takenOn, label, icon: "camera-outline" }, today];
+}
 
 /** The `purchaseDate` field of a form. While empty it suggests today and the photo's `takenOn`. */
 export function DateField({ control, takenOn, autoFocus }) {
-  const { t, formatLongDate, formatShortDate } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatLongDate } = translator;
   const { value, errorMessage, onChangeText: setDate } = useFormField(control, "purchaseDate");
   const [isPickerVisible, setIsPickerVisible] = useState(autoFocus);
-  const today = toCalendarDate(new Date());
 
   return (
     <View>
@@ -28,20 +40,7 @@ export function DateField({ control, takenOn, autoFocus }) {
         onClear={() => setDate(null)}
       />
       {!value && (
-        <ChipRow isUnderField>
-          {takenOn && takenOn < today ? (
-            <ChipButton
-              icon="camera-outline"
-              label={t("magnetEdit.photoDate", { date: formatShortDate(takenOn) })}
-              onPress={() => setDate(takenOn)}
-            />
-          ) : null}
-          <ChipButton
-            icon="calendar-today"
-            label={t("magnetEdit.today")}
-            onPress={() => setDate(today)}
-          />
-        </ChipRow>
+        <SuggestionRow suggestions={listSuggestions(takenOn, translator)} onSelect={setDate} />
       )}
       <PurchaseDatePicker
         isVisible={isPickerVisible}

@@ -1,7 +1,4 @@
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/common/AppText";
 import { TextField } from "@/components/input/TextField";
-import { SPACING } from "@/constants/theme";
 import { countCharacters } from "@/domain/schemas";
 
 const COUNTER_THRESHOLD_RATIO = 0.9;
@@ -12,24 +9,9 @@ const COUNTER_THRESHOLD_RATIO = 0.9;
  */
 export function LimitedTextField({ characterLimit, ...fieldProps }) {
   const characterCount = countCharacters(fieldProps.value.trim());
+  const isNearLimit = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
 
   return (
-    <View>
-      <TextField {...fieldProps} />
-      {characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO && (
-        <AppText
-          variant="caption"
-          color={characterCount > characterLimit ? "error" : "onSurfaceVariant"}
-          align="right"
-          style={styles.counter}
-        >
-          {`${characterCount} / ${characterLimit}`}
-        </AppText>
-      )}
-    </View>
+    <TextField {...fieldProps} counter={isNearLimit && `${characterCount} / ${characterLimit}`} />
   );
 }
-
-const styles = StyleSheet.create({
-  counter: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
-});

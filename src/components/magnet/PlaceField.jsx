@@ -1,12 +1,11 @@
 import { View } from "react-native";
-import { ChipButton } from "@/components/button/ChipButton";
-import { ChipRow } from "@/components/input/ChipRow";
 import { PLACE_MAX_LENGTH } from "@/constants/limits";
 import { searchPlaces } from "@/domain/places";
 import { useRecentPlaces } from "@/hooks/magnet/useRecentPlaces";
 import { useFormField } from "@/hooks/useFormField";
 import { useTranslation } from "@/hooks/useTranslation";
 import { LimitedTextField } from "./LimitedTextField";
+import { SuggestionRow } from "./SuggestionRow";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -16,7 +15,8 @@ export function PlaceField({ control, ...inputProps }) {
   const { value, onChangeText, ...fieldProps } = useFormField(control, "place");
   const suggestions = searchPlaces(useRecentPlaces(), value)
     .filter(({ label }) => label !== value.trim())
-    .slice(0, MAX_SUGGESTION_COUNT);
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ label }) => ({ value: label, label, icon: "history" }));
 
   return (
     <View>
@@ -30,18 +30,7 @@ export function PlaceField({ control, ...inputProps }) {
         {...fieldProps}
         {...inputProps}
       />
-      {suggestions.length > 0 && (
-        <ChipRow isUnderField>
-          {suggestions.map(({ key, label }) => (
-            <ChipButton
-              key={key}
-              icon="history"
-              label={label}
-              onPress={() => onChangeText(label)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <SuggestionRow suggestions={suggestions} onSelect={onChangeText} />
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { CurrencySheet } from "./CurrencySheet";
 /** The `price` and `currency` fields of a form. */
 export function PriceFields({ control, autoFocus }) {
   const { t } = useTranslation();
-  const { onChangeText: setPriceText, ...priceProps } = useFormField(control, "price");
+  const { onChangeText: setPriceText, ...priceProps } = useFormField(control, "price", "currency");
   const {
     value: currency,
     errorMessage,

@@ -1,8 +1,9 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 import difference from "lodash/difference";
 import union from "lodash/union";
 import { useCallback, useMemo, useState } from "react";
+import { Keyboard } from "react-native";
 import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { useCollectionStore } from "@/stores/collectionStore";
 
@@ -22,11 +23,12 @@ export function useMagnetSelection() {
     () => navigation.setParams({ isSelecting: false }),
     [navigation],
   );
-  useAndroidBackButton(isSelecting, stopSelecting);
+  useAndroidBackButton(useIsFocused() && isSelecting, stopSelecting);
 
   const startSelecting = useCallback(
     (magnetIds = []) => {
       selectionAsync();
+      Keyboard.dismiss();
       setToggledIds(magnetIds);
       navigation.setParams({ isSelecting: true });
     },
