@@ -23,3 +23,8 @@ export async function pressControl(name, role = "button") {
 export async function openTab(name) {
   await userEvent.press(await screen.findByLabelText(name));
 }
+
+/** Replaces the text of the field that is labelled `label`. */
+export async function enterText(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
