@@ -17,6 +17,16 @@ async function expectAccessible(page, name) {
   expect.soft(seriousViolations, `Accessibility of ${name}`).toEqual([]);
 }
 
+/** In a browser, the safe-area frame is measured again only when a child of body ends a transition. */
+async function resizeViewport(page, size) {
+  await page.setViewportSize(size);
+  await page.evaluate(() => {
+    for (const element of document.body.children) {
+      element.dispatchEvent(new Event("webkitTransitionEnd"));
+    }
+  });
+}
+
 async function saveScreenshots(page, name) {
   async function saveVariant(variant) {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -27,9 +37,9 @@ async function saveScreenshots(page, name) {
   await page.emulateMedia({ colorScheme: "dark" });
   await saveVariant("dark");
   await page.emulateMedia({ colorScheme: "light" });
-  await page.setViewportSize(SMALL_VIEWPORT);
+  await resizeViewport(page, SMALL_VIEWPORT);
   await saveVariant("small");
-  await page.setViewportSize(viewport);
+  await resizeViewport(page, viewport);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
