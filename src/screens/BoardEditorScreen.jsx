@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useStore } from "zustand";
 import { AddMagnetsSheet } from "@/components/board/AddMagnetsSheet";
 import { BackgroundSheet } from "@/components/board/BackgroundSheet";
 import { BoardEditorHeader } from "@/components/board/BoardEditorHeader";
 import { BoardWorkspace } from "@/components/board/BoardWorkspace";
-import { LayoutChoices } from "@/components/board/LayoutChoices";
+import { LayoutSheet } from "@/components/board/LayoutSheet";
 import { AppButton } from "@/components/button/AppButton";
 import { ToolButton } from "@/components/button/ToolButton";
 import { BottomToolbar } from "@/components/common/BottomToolbar";
 import { EmptyPlaceholder } from "@/components/common/EmptyPlaceholder";
 import { Screen } from "@/components/common/Screen";
-import { SheetModal } from "@/components/sheet/SheetModal";
 import { useBoardEditor } from "@/hooks/board/useBoardEditor";
+import { useOpenOverlay } from "@/hooks/useOpenOverlay";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCollectionStore } from "@/stores/collectionStore";
 
@@ -38,9 +37,8 @@ function BoardEditor({ boardId }) {
   const editor = useBoardEditor(boardId);
   const name = useCollectionStore(({ boards }) => boards.get(boardId)?.name);
   const { arrangement, entries } = useStore(editor.store);
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
-  const openMagnetSheet = () => setSheetName("magnets");
+  const { openOverlay, getOverlayProps } = useOpenOverlay();
+  const openMagnetSheet = () => openOverlay("magnets");
 
   if (!arrangement) {
     return <DeletedBoard />;
@@ -63,27 +61,20 @@ function BoardEditor({ boardId }) {
           icon="auto-fix"
           label={t("boardEditor.autoLayout")}
           disabled={entries.length === 0}
-          onPress={() => setSheetName("layout")}
+          onPress={() => openOverlay("layout")}
         />
         <ToolButton
           icon="palette-outline"
           label={t("boardEditor.background")}
-          onPress={() => setSheetName("background")}
+          onPress={() => openOverlay("background")}
         />
       </BottomToolbar>
-      <AddMagnetsSheet isVisible={sheetName === "magnets"} editor={editor} onClose={closeSheet} />
-      <SheetModal
-        isVisible={sheetName === "layout"}
-        title={t("boardEditor.autoLayout")}
-        onClose={closeSheet}
-      >
-        <LayoutChoices editor={editor} onClose={closeSheet} />
-      </SheetModal>
+      <AddMagnetsSheet {...getOverlayProps("magnets")} editor={editor} />
+      <LayoutSheet {...getOverlayProps("layout")} editor={editor} />
       <BackgroundSheet
-        isVisible={sheetName === "background"}
+        {...getOverlayProps("background")}
         editor={editor}
         currentBackground={arrangement.background}
-        onClose={closeSheet}
       />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import orderBy from "lodash/orderBy";
 import { useMemo, useState } from "react";
 import { AppButton } from "@/components/button/AppButton";
 import { EmptyPlaceholder } from "@/components/common/EmptyPlaceholder";
 import { SheetModal } from "@/components/sheet/SheetModal";
+import { sortLatestFirst } from "@/domain/grouping";
 import { useFreeSlots } from "@/hooks/useFreeSlots";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCollectionStore } from "@/stores/collectionStore";
@@ -16,15 +16,10 @@ function AvailableMagnets({ editor, onAdd, onCapture }) {
   const [presentIds] = useState(
     () => new Set(editor.store.getState().entries.map(({ magnet }) => magnet.id)),
   );
-  const magnets = useMemo(
-    () =>
-      orderBy(
-        [...magnetsById.values()].filter(({ id }) => !presentIds.has(id)),
-        "createdAt",
-        "desc",
-      ),
-    [magnetsById, presentIds],
-  );
+  const magnets = useMemo(() => {
+    const absentMagnets = [...magnetsById.values()].filter(({ id }) => !presentIds.has(id));
+    return sortLatestFirst(absentMagnets, "createdAt");
+  }, [magnetsById, presentIds]);
 
   if (magnets.length > 0) {
     return <MagnetPicker magnets={magnets} onAdd={onAdd} />;

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { ConfirmDialog } from "@/components/dialog/ConfirmDialog";
 import { TextField } from "@/components/input/TextField";
 import { boardNameSchema } from "@/domain/schemas";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useFormField } from "@/hooks/useFormField";
 import { useTranslation } from "@/hooks/useTranslation";
 
 const resolver = zodResolver(z.object({ name: boardNameSchema }));
@@ -23,7 +24,7 @@ export function BoardNameDialog({
     resolver,
     defaultValues: { name: initialName },
   });
-  const { field, fieldState } = useController({ control, name: "name" });
+  const fieldProps = useFormField(control, "name");
   const [submitName, isSubmitting] = useAsyncAction(
     handleSubmit(async ({ name }) => {
       await onSubmit(name);
@@ -46,15 +47,14 @@ export function BoardNameDialog({
       onCancel={onClose}
     >
       <TextField
+        {...fieldProps}
         autoFocus
+        selectTextOnFocus
         label={t("boards.name")}
         placeholder={t("boards.nameExample")}
-        value={field.value}
-        errorMessage={fieldState.error && t(`errors.${fieldState.error.message}`)}
         readOnly={!isVisible}
         enterKeyHint="done"
         submitBehavior="submit"
-        onChangeText={field.onChange}
         onSubmitEditing={() => submitName()}
       />
     </ConfirmDialog>

@@ -1,9 +1,9 @@
-import { useState } from "react";
 import { ListRow } from "@/components/common/ListRow";
 import { ConfirmDialog } from "@/components/dialog/ConfirmDialog";
 import { SheetModal } from "@/components/sheet/SheetModal";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useOpenOverlay } from "@/hooks/useOpenOverlay";
 import { useTranslation } from "@/hooks/useTranslation";
 import { showSnackbarMessage } from "@/stores/snackbarStore";
 import { BoardNameDialog } from "./BoardNameDialog";
@@ -12,17 +12,17 @@ import { BoardNameDialog } from "./BoardNameDialog";
 export function BoardOptions({ board, isVisible, onClose }) {
   const { t } = useTranslation();
   const { boards } = useServices();
-  const [dialogName, setDialogName] = useState(null);
-  const closeDialog = () => setDialogName(null);
+  const { openOverlay, getOverlayProps } = useOpenOverlay();
+  const deleteDialog = getOverlayProps("delete");
   const [deleteBoard, isDeleting] = useAsyncAction(async () => {
     await boards.deleteBoard(board.id);
-    closeDialog();
+    deleteDialog.onClose();
     showSnackbarMessage(t("boards.deleted"));
   });
 
   function openDialog(name) {
     onClose();
-    setDialogName(name);
+    openOverlay(name);
   }
 
   return (
@@ -41,15 +41,14 @@ export function BoardOptions({ board, isVisible, onClose }) {
         />
       </SheetModal>
       <BoardNameDialog
-        isVisible={dialogName === "rename"}
+        {...getOverlayProps("rename")}
         title={t("boards.renameTitle")}
         confirmLabel={t("common.save")}
         initialName={board.name}
         onSubmit={(name) => boards.renameBoard(board.id, name)}
-        onClose={closeDialog}
       />
       <ConfirmDialog
-        isVisible={dialogName === "delete"}
+        isVisible={deleteDialog.isVisible}
         isDestructive
         icon="trash-can-outline"
         title={t("boards.deleteTitle", { name: board.name })}
@@ -57,7 +56,7 @@ export function BoardOptions({ board, isVisible, onClose }) {
         confirmLabel={t("common.delete")}
         isLoading={isDeleting}
         onConfirm={deleteBoard}
-        onCancel={closeDialog}
+        onCancel={deleteDialog.onClose}
       />
     </>
   );

@@ -17,7 +17,7 @@ const GUTTER = SPACING.md;
 const GAP = SPACING.sm;
 const COMPACT_SCREEN_HEIGHT = 760;
 // The panel's height is reserved, so that the canvas does not move when a magnet is selected.
-const PANEL_HEIGHTS = { regular: 116, compact: 52 };
+const PANEL_HEIGHTS = { regular: 116, compact: 44 };
 
 /** The canvas, as large as fits, over the selected magnet's panel. */
 export function BoardWorkspace({ editor, background, onAddMagnets }) {
@@ -34,6 +34,7 @@ export function BoardWorkspace({ editor, background, onAddMagnets }) {
 
   return (
     <View testID="board-workspace" style={styles.workspace} onLayout={handleLayout}>
+      <View style={styles.spacer} />
       {canvasSize && (
         <BoardSurface background={background} width={canvasSize.width}>
           {hasMagnets ? (
@@ -43,7 +44,7 @@ export function BoardWorkspace({ editor, background, onAddMagnets }) {
           )}
         </BoardSurface>
       )}
-      <View style={styles.panel}>
+      <View style={[styles.panel, { height: panelHeight + 2 * GAP }]}>
         {selectedMagnet && (
           <SelectionPanel editor={editor} magnet={selectedMagnet} isCompact={isCompact} />
         )}
@@ -65,6 +66,7 @@ export function BoardWorkspace({ editor, background, onAddMagnets }) {
 
 const styles = StyleSheet.create({
   workspace: { flex: 1, alignItems: "center" },
-  panel: { flex: 1, alignSelf: "stretch", justifyContent: "center", paddingHorizontal: GUTTER },
+  spacer: { flexGrow: 1 },
+  panel: { flexGrow: 2, alignSelf: "stretch", justifyContent: "center", paddingHorizontal: GUTTER },
   hint: { alignSelf: "center", maxWidth: 280 },
 });

@@ -19,9 +19,11 @@ const MAX_EXTRA_GAP_RATIO = 0.5;
 
 const MAX_ITEM_HEIGHT = 0.6;
 
-// Groups share rows when separate rows are lower than LEGIBLE_ITEM_HEIGHT and sharing enlarges the
-// magnets by MIN_SHARED_ROW_GAIN or more.
+// Separate rows do not fit when they are lower than LEGIBLE_ITEM_HEIGHT, or when they would form a
+// thin column, provided that shared rows enlarge the magnets by MIN_SHARED_ROW_GAIN or more.
 const LEGIBLE_ITEM_HEIGHT = 0.125;
+const MAX_COLUMN_ROW_COUNT = 6;
+const MIN_MEAN_GROUP_SIZE = 1.5;
 const MIN_SHARED_ROW_GAIN = 1.4;
 
 /** Returns the items grouped by `getKey(item)` in ascending order, with the empty key last. */
@@ -71,16 +73,21 @@ function fitBlocks(blocks, maxItemHeight, rowCountLimit = Infinity) {
 
 /** Prefers one row for each group, then wrapped rows, then shared rows. */
 function chooseBlocks(groups) {
-  const maxItemHeight = Math.min(MAX_ITEM_HEIGHT, getEqualShareEdge(sumBy(groups, "length")));
+  const itemCount = sumBy(groups, "length");
+  const maxItemHeight = Math.min(MAX_ITEM_HEIGHT, getEqualShareEdge(itemCount));
+  const isThinColumn =
+    groups.length > MAX_COLUMN_ROW_COUNT && itemCount < groups.length * MIN_MEAN_GROUP_SIZE;
+  const isLegible = ({ itemHeight }) => itemHeight >= LEGIBLE_ITEM_HEIGHT && !isThinColumn;
   const groupBlocks = groups.map((group) => [group]);
+
   const unwrapped = fitBlocks(groupBlocks, maxItemHeight, groups.length);
-  if (unwrapped.itemHeight >= LEGIBLE_ITEM_HEIGHT && groups.length > 1) {
+  if (groups.length > 1 && isLegible(unwrapped)) {
     return unwrapped;
   }
   const wrapped = fitBlocks(groupBlocks, maxItemHeight);
   const shared = fitBlocks([groups], maxItemHeight);
-  const minItemHeight = Math.min(LEGIBLE_ITEM_HEIGHT, shared.itemHeight / MIN_SHARED_ROW_GAIN);
-  return wrapped.itemHeight > minItemHeight ? wrapped : shared;
+  const isSharedLarger = shared.itemHeight >= wrapped.itemHeight * MIN_SHARED_ROW_GAIN;
+  return isSharedLarger && !isLegible(wrapped) ? shared : wrapped;
 }
 
 /** Shares the spare height between the blocks first, then between all rows. */

@@ -19,13 +19,19 @@ function animatePose(pose, nextPose) {
 }
 
 function registerControl(magnetControls, control) {
-  "worklet";
-  magnetControls.get()[control.target.magnetId] = control;
+  magnetControls.modify((controls) => {
+    "worklet";
+    controls[control.target.magnetId] = control;
+    return controls;
+  });
 }
 
 function unregisterControl(magnetControls, magnetId) {
-  "worklet";
-  delete magnetControls.get()[magnetId];
+  magnetControls.modify((controls) => {
+    "worklet";
+    delete controls[magnetId];
+    return controls;
+  });
 }
 
 /**
@@ -48,8 +54,8 @@ export function useMagnetPose(
 
   useEffect(() => {
     const target = { magnetId, aspectRatio, hitMask, z };
-    scheduleOnUI(registerControl, magnetControls, { target, pose, lift });
-    return () => scheduleOnUI(unregisterControl, magnetControls, magnetId);
+    registerControl(magnetControls, { target, pose, lift });
+    return () => unregisterControl(magnetControls, magnetId);
   }, [magnetControls, magnetId, aspectRatio, hitMask, z, pose, lift]);
 
   return { pose, lift };

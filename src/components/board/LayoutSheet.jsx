@@ -1,5 +1,6 @@
 import random from "lodash/random";
 import { useState } from "react";
+import { SheetModal } from "@/components/sheet/SheetModal";
 import { sortEntriesByAge } from "@/domain/board/entries";
 import { layOutEntries, LAYOUT_NAMES } from "@/domain/layouts";
 import { useTranslation } from "@/hooks/useTranslation";
@@ -20,8 +21,8 @@ function createPreviews({ arrangement, entries, history }, t) {
   return { seed, options, currentLayoutName: history.undoSteps[0]?.layoutName };
 }
 
-/** The content of the Auto layout sheet. Each opening draws a new seed for Scatter. */
-export function LayoutChoices({ editor, onClose }) {
+// Mounted anew at each opening, and a choice closes the sheet, so each tap has a new seed.
+function LayoutChoices({ editor, onClose }) {
   const { t } = useTranslation();
   const [{ seed, options, currentLayoutName }] = useState(() =>
     createPreviews(editor.store.getState(), t),
@@ -39,5 +40,15 @@ export function LayoutChoices({ editor, onClose }) {
       selectedKey={currentLayoutName}
       onSelect={applyLayout}
     />
+  );
+}
+
+export function LayoutSheet({ isVisible, editor, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <SheetModal isVisible={isVisible} title={t("boardEditor.autoLayout")} onClose={onClose}>
+      <LayoutChoices editor={editor} onClose={onClose} />
+    </SheetModal>
   );
 }
