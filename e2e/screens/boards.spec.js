@@ -52,6 +52,11 @@ test("Board list and editor", async ({ page }) => {
   await inspectScreen(page, "board");
   await pinchElement(getBoardMagnets(page, "Mount Fuji"), { factor: 1.15 });
   await inspectScreen(page, "board-selected");
+  await tapControl(page, "Details of Mount Fuji");
+  await tapControl(page, "Add to board");
+  await inspectScreen(page, "board-picker");
+  await tapControl(page, "Close");
+  await tapControl(page, "Back");
   await tapControl(page, "Auto layout");
   await inspectScreen(page, "board-layouts");
   await tapControl(page, "Circle", "radio");

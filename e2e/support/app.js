@@ -30,6 +30,11 @@ export function setSwitches(page, switches) {
 export function queryRows(page, sql) {
   return page.evaluate(async (statement) => {
     const connection = await window.lodestonePreview.adapters.openDatabase();
-    return connection.getAllAsync(statement);
+    const rows = await connection.getAllAsync(statement);
+    // The app's own connection also reads uncommitted rows, which a restart would roll back.
+    while (await connection.isInTransactionAsync()) {
+      await new Promise(requestAnimationFrame);
+    }
+    return rows;
   }, sql);
 }

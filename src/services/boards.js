@@ -115,13 +115,5 @@ export function createBoardService({ collection, settings }) {
     });
   }
 
-  return {
-    createBoard,
-    renameBoard,
-    deleteBoard,
-    addMagnets,
-    saveArrangement,
-    savePlacements: (boardId, transforms) => saveArrangement(boardId, { transforms }),
-    removePlacements: (boardId, removedMagnetIds) => saveArrangement(boardId, { removedMagnetIds }),
-  };
+  return { createBoard, renameBoard, deleteBoard, addMagnets, saveArrangement };
 }

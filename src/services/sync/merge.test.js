@@ -121,7 +121,7 @@ describe("placements", () => {
     const board = await createTestBoard(pair.phone);
     await syncInOrder(pair.phone, pair.tablet);
     const addToBoard = ({ boards }) =>
-      boards.savePlacements(board.id, [createTestTransform(pair.magnet.id)]);
+      boards.saveArrangement(board.id, { transforms: [createTestTransform(pair.magnet.id)] });
     return { ...pair, board, addToBoard };
   }
 
@@ -167,7 +167,7 @@ describe("placements", () => {
     const { phone, tablet, magnet, board, addToBoard } = await createPairWithBoard();
     tablet.clockSkewMs = DAY_MS;
     await addToBoard(tablet);
-    await tablet.boards.removePlacements(board.id, [magnet.id]);
+    await tablet.boards.saveArrangement(board.id, { removedMagnetIds: [magnet.id] });
     await syncInOrder(tablet, phone);
 
     await addToBoard(phone);
