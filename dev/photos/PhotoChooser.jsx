@@ -41,7 +41,7 @@ function PhotoChooser({ origin, onChoose }) {
         <h2>{TITLES[origin]}</h2>
         <button onClick={() => onChoose(null)}>Cancel</button>
       </header>
-      <p>On a phone the system’s own opens here. Try a sample, or a photo of yours.</p>
+      <p>This stands in for the phone’s own. Try a sample, or one of your photos.</p>
       <div className="grid">
         {SAMPLE_PHOTOS.map((sample) => (
           <SampleButton key={sample.id} sample={sample} onChoose={onChoose} />

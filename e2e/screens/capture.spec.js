@@ -1,4 +1,4 @@
-import { openApp, setSwitches, tapControl } from "../support/app";
+import { openApp, queryRows, setSwitches, tapControl } from "../support/app";
 import {
   chooseFile,
   chooseSample,
@@ -105,4 +105,22 @@ test("Adjust", async ({ page }) => {
   const endCrossingDrag = await startDrag(page, topLeft, { x: corner.x + 120, y: corner.y + 30 });
   await endCrossingDrag();
   await inspectScreen(page, "adjust-crossed");
+});
+
+test("Re-crop", async ({ page }) => {
+  await openApp(page, { magnets: 1, offline: true });
+  const [{ name, originalPath }] = await queryRows(page, "SELECT * FROM magnets");
+  await tapControl(page, new RegExp(name));
+  await tapControl(page, "Re-crop");
+  await expect(page.getByRole("button", { name: /^Adjust/ })).toBeEnabled();
+  await inspectScreen(page, "recrop");
+
+  await tapControl(page, "Back");
+  await page.evaluate(
+    (assetName) => window.lodestonePreview.adapters.assetStore.removeFile(assetName),
+    originalPath,
+  );
+  await tapControl(page, "Re-crop");
+  await expect(page.getByText(/isn’t on this phone yet/)).toBeVisible();
+  await inspectScreen(page, "recrop-original-missing");
 });

@@ -66,6 +66,9 @@ export function createPhotoSource(assetStore) {
     const image = await decodeImage(uri);
     let size;
     try {
+      if (image.isAnimated) {
+        throw new AppError("unreadableImage", `The manipulator cannot encode the animation ${uri}`);
+      }
       await assetStore.writeWith(name, async (temporaryUri) => {
         size = await writeJpeg(image, temporaryUri);
         // On Android the manipulator reports success when the disk fills up during the write.
@@ -81,6 +84,10 @@ export function createPhotoSource(assetStore) {
     const asset = result?.assets?.[0];
     if (!asset) {
       return null;
+    }
+    // The picker copies only what it recognises. Any other `uri` is the user's own file.
+    if (asset.type !== "image") {
+      throw new AppError("unreadableImage", `asset.type must be "image", received ${asset.type}`);
     }
     const pickedFile = new File(asset.uri);
     try {

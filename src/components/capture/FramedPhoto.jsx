@@ -15,8 +15,8 @@ export function FramedPhoto({ photo: { name, width, height }, frame }) {
   }));
 
   return (
-    <Animated.View style={[styles.photo, frameStyle]}>
-      <Image accessibilityLabel="" source={assets.getUri(name)} style={{ width, height }} />
+    <Animated.View style={[styles.photo, { width, height }, frameStyle]}>
+      <Image accessibilityLabel="" source={assets.getUri(name)} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }

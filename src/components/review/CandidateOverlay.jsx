@@ -33,7 +33,7 @@ function SelectionScrim({ candidates, frame }) {
         width="100%"
         height="100%"
         fill={colors.scrim}
-        fillOpacity={0.6}
+        fillOpacity={0.45}
         mask="url(#unselected-area)"
       />
     </StageCanvas>

@@ -22,9 +22,6 @@ export function CandidatePanel() {
       </>
     );
   }
-  if (candidates.length === 0) {
-    return <PanelHeading title={t("review.emptyTitle")} message={t("review.emptyMessage")} />;
-  }
 
   const candidateIds = candidates.map(({ id }) => id);
   const selectedCount = candidates.filter(({ isSelected }) => isSelected).length;

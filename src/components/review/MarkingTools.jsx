@@ -1,6 +1,5 @@
-import { ScrollView, StyleSheet } from "react-native";
 import { ChipButton } from "@/components/button/ChipButton";
-import { SPACING } from "@/constants/theme";
+import { ChipRow } from "@/components/input/ChipRow";
 import { useTranslation } from "@/hooks/useTranslation";
 
 export const TOOL_ICONS = { rectangle: "selection-drag", corners: "vector-square" };
@@ -9,12 +8,7 @@ export function MarkingTools({ disabled, onSelect }) {
   const { t } = useTranslation();
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow>
       {Object.entries(TOOL_ICONS).map(([tool, icon]) => (
         <ChipButton
           key={tool}
@@ -24,10 +18,6 @@ export function MarkingTools({ disabled, onSelect }) {
           onPress={() => onSelect(tool)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -9,6 +9,7 @@ import { useAreaMarking } from "@/hooks/capture/useAreaMarking";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCaptureStore } from "@/stores/captureStore";
 import { LeaveButton } from "./LeaveButton";
+import { ManualSelectionPanel } from "./ManualSelectionPanel";
 import { MarkingOverlay } from "./MarkingOverlay";
 import { MarkingPanel } from "./MarkingPanel";
 import { MarkingTools } from "./MarkingTools";
@@ -78,8 +79,14 @@ export function ReviewLayout({ title, headerAction, isSaving, renderOverlay, foo
       ) : (
         <>
           <ScrollView alwaysBounceVertical={false} style={styles.panel}>
-            <MarkingTools disabled={isLoading} onSelect={marking.startMarking} />
-            {children}
+            {isLoading || candidates.length > 0 ? (
+              <>
+                <MarkingTools disabled={isLoading} onSelect={marking.startMarking} />
+                {children}
+              </>
+            ) : (
+              <ManualSelectionPanel onSelect={marking.startMarking} />
+            )}
           </ScrollView>
           <ScreenFooter>
             {isLoading ? <LeaveButton label={t("common.cancel")} /> : footer}

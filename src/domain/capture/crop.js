@@ -1,3 +1,5 @@
+import times from "lodash/times";
+import { createSquareToQuad, transformPoints } from "@/utils/geometry/homography";
 import { getDistance } from "@/utils/geometry/point";
 import { mapEdges } from "@/utils/geometry/polygon";
 import { isConvexQuad, orderQuadCorners } from "@/utils/geometry/quad";
@@ -8,11 +10,21 @@ export const MASK_MODES = ["outline", "rectangle", "round"];
 export const MAX_STRAIGHTEN_DEGREES = 45;
 
 const MIN_SIDE_LENGTH_PX = 16;
+const ELLIPSE_VERTEX_COUNT = 72;
 
 /** The values of a candidate that the user can edit. */
 export function getCropDraft({ cropQuad, cropOptions }) {
   const { maskMode, quarterTurns, straightenDegrees } = cropOptions;
   return { cropQuad, maskMode, quarterTurns, straightenDegrees };
+}
+
+/** The outline that Review draws for the Round mask. */
+export function getInscribedEllipse(quad) {
+  const circle = times(ELLIPSE_VERTEX_COUNT, (index) => {
+    const angle = (2 * Math.PI * index) / ELLIPSE_VERTEX_COUNT;
+    return { x: (1 + Math.cos(angle)) / 2, y: (1 + Math.sin(angle)) / 2 };
+  });
+  return transformPoints(createSquareToQuad(quad), circle);
 }
 
 function getPixelCorners(quad, { width, height }) {

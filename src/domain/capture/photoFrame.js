@@ -4,7 +4,7 @@ import { getBoundingBox } from "@/utils/geometry/polygon";
 // A photo point runs from 0 to 1 across the photo. A stage point is in the layout units of the
 // view that shows the photo. A frame, `{ x, y, width, height }`, is the photo's box on that stage.
 
-const ZOOM_PADDING = 48;
+const ZOOM_PADDING = 44;
 const MIN_HANDLE_MARGIN = 24;
 const MAX_POINTS_PER_PIXEL = 4;
 const MIN_ZOOM_GAIN = 1.5;

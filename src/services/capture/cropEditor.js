@@ -1,6 +1,6 @@
 import isEqual from "lodash/isEqual";
 import pLimit from "p-limit";
-import { requireValidQuad } from "@/domain/capture/crop";
+import { getInscribedEllipse, requireValidQuad } from "@/domain/capture/crop";
 import { renderRetainedCutout } from "./renderRetainedCutout";
 
 const PREVIEW_OPTIONS = { maxLongEdge: 512 };
@@ -31,7 +31,8 @@ export function createCropEditor({ imageProcessor, assets }, photo, initialCrop)
     const crop = await fitCrop(draft);
     // An unmoved quad keeps the proportions that were measured together with its neighbours.
     const { cropOptions } = isEqual(cropQuad, initialCrop.cropQuad) ? initialCrop : crop;
-    return { ...crop, cropOptions: { ...cropOptions, ...editedOptions } };
+    const outline = draft.maskMode === "round" ? getInscribedEllipse(cropQuad) : crop.outline;
+    return { outline, cropQuad, cropOptions: { ...cropOptions, ...editedOptions } };
   }
 
   async function renderDraft(draft) {
