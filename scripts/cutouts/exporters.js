@@ -1,18 +1,15 @@
-import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { loadNativeScript } from "../../test/native/loadNativeScript";
 import { createNodeImageProcessor } from "../../test/nodeImageProcessor";
 import { loadNodeBackend } from "../../test/nodeOpenCv";
+import { createDirectoryAssetStore } from "../../test/vision/directoryAssetStore";
 import { exportCutouts } from "./exportCutouts";
 
 // An exporter is exportCutouts on one backend, `(photo, baseName)`, with assets in `directory`.
 
 export async function loadOpenCvJsExporter(directory) {
   await loadNodeBackend();
-  const imageProcessor = createNodeImageProcessor({
-    readBytes: (name) => readFile(path.join(directory, name)),
-    writeBytes: (name, bytes) => writeFile(path.join(directory, name), bytes),
-  });
+  const imageProcessor = createNodeImageProcessor(createDirectoryAssetStore(directory));
   return (photo, baseName) => exportCutouts(imageProcessor, photo, baseName);
 }
 

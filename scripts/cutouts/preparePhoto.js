@@ -1,10 +1,8 @@
 import { parse as parseExif } from "exifr";
 import sharp from "sharp";
 import { PHOTO_LONG_EDGE_PX } from "@/constants/limits";
+import { MAX_PHOTO_PIXEL_COUNT, PHOTO_JPEG_QUALITY } from "@/constants/photos";
 import { AppError } from "@/domain/AppError";
-
-const JPEG_QUALITY = 92;
-const MAX_PIXEL_COUNT = 210e6;
 
 /** `exif` is a TIFF block, after an "Exif" header in some formats. */
 async function readFocalLength(exif) {
@@ -19,18 +17,21 @@ function throwUnreadable(cause) {
 }
 
 /** Does what the app's PhotoSource does: makes an upright sRGB JPEG of at most 2048 px. */
-export async function preparePhoto(filePath) {
-  const image = sharp(filePath, { limitInputPixels: false, failOn: "truncated" });
+export async function preparePhoto(pathOrBytes) {
+  const image = sharp(pathOrBytes, { limitInputPixels: false, failOn: "truncated" });
   const { width, height, exif } = await image.metadata().catch(throwUnreadable);
-  if (width * height > MAX_PIXEL_COUNT) {
-    throw new AppError("imageTooLarge", `${width} × ${height} exceeds ${MAX_PIXEL_COUNT} pixels`);
+  if (width * height > MAX_PHOTO_PIXEL_COUNT) {
+    throw new AppError(
+      "imageTooLarge",
+      `${width} × ${height} exceeds ${MAX_PHOTO_PIXEL_COUNT} pixels`,
+    );
   }
   const { data, info } = await image
     .autoOrient()
     .resize(PHOTO_LONG_EDGE_PX, PHOTO_LONG_EDGE_PX, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
     .toColourspace("srgb")
-    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
+    .jpeg({ quality: 100 * PHOTO_JPEG_QUALITY, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnreadable);
   const focalLength35mm = exif ? await readFocalLength(exif) : null;

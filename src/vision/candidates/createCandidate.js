@@ -2,7 +2,7 @@ import range from "lodash/range";
 import { scaleQuad } from "@/utils/geometry/quad";
 import { frameMagnet } from "../perspective/frameMagnet";
 import { normalizePoints } from "../photoCoordinates";
-import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
+import { completeCropOptions } from "../cropOptions";
 import { decodeRings, encodeRings } from "../ringEncoding";
 
 const CLIP_SCALES = range(1, 5, 0.02);
@@ -22,13 +22,12 @@ export function createCandidate(cv, shape, planePose, photo) {
   return {
     outline: normalizePoints(decodeRings(rings, photo)[0], photo),
     cropQuad: normalizePoints(scaleQuad(corners, 1 / clipScale), photo),
-    cropOptions: {
-      ...DEFAULT_CROP_OPTIONS,
+    cropOptions: completeCropOptions({
       rectifiedAspectRatio: aspectRatio,
       focalLength35mm: photo.focalLength35mm,
       rings,
       planePose,
       clipScale,
-    },
+    }),
   };
 }

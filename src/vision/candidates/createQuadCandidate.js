@@ -3,7 +3,7 @@ import { getPolygonArea, mapEdges } from "@/utils/geometry/polygon";
 import { getClippedRings } from "../cutout/getClippedRings";
 import { estimateAspectRatio } from "../perspective/estimateAspectRatio";
 import { convertQuadToPixels, normalizePoints } from "../photoCoordinates";
-import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
+import { completeCropOptions } from "../cropOptions";
 import { detectShapeInside, getCoverage } from "./detectShapeInside";
 import { decodeRings, encodeRings } from "../ringEncoding";
 
@@ -36,11 +36,11 @@ async function updateOutline(job, corners, cropOptions) {
 export async function createQuadCandidate(job, cropQuad, previousOptions) {
   const { photo } = job;
   const corners = convertQuadToPixels(cropQuad, photo);
-  const cropOptions = await updateOutline(job, corners, {
-    ...DEFAULT_CROP_OPTIONS,
+  const initialOptions = completeCropOptions({
     focalLength35mm: photo.focalLength35mm,
     ...previousOptions,
   });
+  const cropOptions = await updateOutline(job, corners, initialOptions);
 
   const [outline] = getClippedRings(corners, cropOptions, photo);
   const hasMagnetOutline = outline && getCoverage(outline, corners) >= MIN_MAGNET_COVERAGE;

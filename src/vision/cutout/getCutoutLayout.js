@@ -7,7 +7,8 @@ import {
   transformPoints,
 } from "@/utils/geometry/homography";
 import { getBoundingBox } from "@/utils/geometry/polygon";
-import { DEFAULT_CROP_OPTIONS } from "../cropOptions";
+import { completeCropOptions } from "../cropOptions";
+import { estimateAspectRatio } from "../perspective/estimateAspectRatio";
 import { convertQuadToPixels } from "../photoCoordinates";
 import { getFrontView } from "./getFrontView";
 
@@ -16,10 +17,11 @@ import { getFrontView } from "./getFrontView";
  * `cutoutToPhoto`, so that the photo is resampled once. `rings` is the mask in the cutout's
  * pixels, and `scale` the cutout's resolution relative to the photo's.
  */
-export function getCutoutLayout({ cropQuad, cropOptions }, photoSize, maxLongEdge) {
-  const options = { ...DEFAULT_CROP_OPTIONS, ...cropOptions };
-  const corners = convertQuadToPixels(cropQuad, photoSize);
-  const { photoToView, rings, isOpaque } = getFrontView(corners, options, photoSize);
+export function getCutoutLayout({ cropQuad, cropOptions }, photo, maxLongEdge) {
+  const options = completeCropOptions(cropOptions);
+  const corners = convertQuadToPixels(cropQuad, photo);
+  options.rectifiedAspectRatio ??= estimateAspectRatio(corners, photo, options.planePose);
+  const { photoToView, rings, isOpaque } = getFrontView(corners, options, photo);
 
   const rotation = createRotation((options.quarterTurns * Math.PI) / 2);
   const bounds = getBoundingBox(transformPoints(rotation, rings[0]));

@@ -20,6 +20,7 @@ const MAX_DEFECT_RATIO = 0.05;
 
 const MAX_ELLIPSE_ERROR = 0.02;
 const ELLIPSE_REFIT_COUNT = 3;
+const OUTLIER_LIMIT_IN_MEDIANS = 4;
 
 function getSize(outline) {
   return Math.sqrt(getPolygonArea(outline));
@@ -87,7 +88,7 @@ function projectOntoEllipse(points, { toUnitCircle }) {
 function refitWithoutOutliers(samples, ellipse) {
   const projections = projectOntoEllipse(samples, ellipse);
   const distances = zipWith(samples, projections, getDistance);
-  const limit = sortBy(distances)[Math.floor(MIN_INLIER_SHARE * samples.length)];
+  const limit = OUTLIER_LIMIT_IN_MEDIANS * sortBy(distances)[SAMPLE_COUNT / 2];
   return fitEllipse(
     samples.map((point, index) => (distances[index] < limit ? point : projections[index])),
   );

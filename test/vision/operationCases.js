@@ -1,0 +1,89 @@
+// One case for each OpenCV operation, which Jest runs on OpenCV.js and `npm run test:native` on
+// the phone binding. Each depends on every argument that its operation passes, because the binding
+// ignores unknown functions and surplus arguments without an error.
+import mapValues from "lodash/mapValues";
+import round from "lodash/round";
+import { getRectangleCorners } from "@/utils/geometry/quad";
+
+/** Returns `{ operationName: [actual, expected] }`, where `actual` may be a matrix. */
+function runOperations(cv) {
+  const createRows = (depth, ...rows) =>
+    cv.createMatrix({ width: rows[0].length, height: rows.length, depth }, rows.flat());
+  const createFloats = (...rows) => createRows("float32", ...rows);
+  const createBytes = (...rows) => createRows("uint8", ...rows);
+
+  const first = createFloats([1, 4, 9]);
+  const second = createFloats([2, 2, 3]);
+  const mask = createBytes([0, 255, 255]);
+  const impulse = createFloats([0, 0, 0, 9, 0, 0, 0]);
+  const diamond = createBytes([0, 255, 0], [255, 0, 255], [0, 255, 0]);
+  const pixel = cv.createMatrix(
+    { width: 1, height: 1, channelCount: 3, depth: "uint8" },
+    [1, 2, 3],
+  );
+  const square = getRectangleCorners({ width: 20, height: 20 });
+  const dentedSquare = [square[0], { x: 10, y: 1 }, ...square.slice(1)];
+  const rightPixels = { x: 1, y: 0, width: 2, height: 1 };
+  const halfPixelShift = [1, 0, 0.5, 0, 1, 0, 0, 0, 1];
+  const twoPixels = { width: 2, height: 1, channelCount: 3, depth: "uint8" };
+  const block = getRectangleCorners({ x: 1, width: 1, height: 1 });
+
+  return {
+    addMatrices: [cv.addMatrices(first, second), [3, 6, 12]],
+    subtractMatrices: [cv.subtractMatrices(first, second), [-1, 2, 6]],
+    multiplyMatrices: [cv.multiplyMatrices(first, second, 2), [4, 16, 54]],
+    divideMatrices: [cv.divideMatrices(createBytes([9, 51, 102]), mask, 10), [0, 2, 4]],
+    addWeighted: [cv.addWeighted(first, 2, second, 3, 1), [9, 15, 28]],
+    scaleValues: [cv.scaleValues(first, 2, -1), [1, 7, 17]],
+    getAbsoluteDifference: [cv.getAbsoluteDifference(first, second), [1, 2, 6]],
+    getMinimum: [cv.getMinimum(first, second), [1, 2, 3]],
+    getMaximum: [cv.getMaximum(first, second), [2, 4, 9]],
+    getSquareRoot: [cv.getSquareRoot(first), [1, 2, 3]],
+    getLogarithm: [cv.getLogarithm(first), [0, 1.39, 2.2]],
+    compareValues: [cv.compareValues(first, ">=", 4), [0, 255, 255]],
+    invertMask: [cv.invertMask(mask), [255, 0, 0]],
+    countNonZero: [cv.countNonZero(mask), 2],
+    getChannelMeans: [cv.getChannelMeans(first, mask), [6.5]],
+
+    applyGaussianBlur: [cv.applyGaussianBlur(impulse, 0.5), [0, 0, 0.96, 7.08, 0.96, 0, 0]],
+    applyBoxBlur: [cv.applyBoxBlur(first, 3), [2, 4.67, 7.33]],
+    applyMedianBlur: [cv.applyMedianBlur(createBytes([1, 9, 2]), 3), [1, 2, 2]],
+    getDerivative: [cv.getDerivative(first, "x"), [1.5, 4, 2.5]],
+    applyMorphology: [cv.applyMorphology(impulse, "dilate", 2), [0, 9, 9, 9, 9, 9, 0]],
+    fillHoles: [cv.fillHoles(diamond), [0, 255, 0, 255, 255, 255, 0, 255, 0]],
+
+    createMatrix: [createRows("int32", [-1], [70000]), [-1, 70000]],
+    createFilledMatrix: [cv.createFilledMatrix(twoPixels, [4, 5, 6]), [4, 5, 6, 4, 5, 6]],
+    readMatrix: [Array.from(cv.readMatrix(pixel)), [1, 2, 3]],
+    convertDepth: [cv.convertDepth(createFloats([-1, 1.6, 300]), "uint8"), [0, 2, 255]],
+    cropMatrix: [cv.cropMatrix(diamond, { x: 1, y: 1, width: 1, height: 2 }), [0, 255]],
+    padMatrix: [cv.padMatrix(createBytes([1]), 1, { value: 7 }), [7, 7, 7, 7, 1, 7, 7, 7, 7]],
+    applyMask: [cv.applyMask(first, mask), [0, 4, 9]],
+    selectByMask: [cv.selectByMask(mask, first, second), [2, 4, 9]],
+    splitChannels: [cv.splitChannels(pixel)[2], [3]],
+    mergeChannels: [cv.mergeChannels([pixel, createBytes([4])]), [1, 2, 3, 4]],
+    transformChannels: [cv.transformChannels(pixel, [[1, 10, 20, 5]]), [86]],
+
+    findContours: [cv.findContours(mask).map((points) => points.map(({ x }) => x)), [[1, 2]]],
+    simplifyPolygon: [cv.simplifyPolygon(dentedSquare, 2), square],
+    fillPolygons: [cv.fillPolygons(diamond, [block]), [0, 255, 255, 0, 255, 255, 0, 0, 0]],
+    getMaskBounds: [cv.getMaskBounds(mask), rightPixels],
+    getDistanceTransform: [cv.getDistanceTransform(mask), [0, 1, 2]],
+    labelComponents: [cv.labelComponents(mask).components, [{ label: 1, ...rightPixels, area: 2 }]],
+
+    resizeMatrix: [cv.resizeMatrix(first, { width: 1, height: 1 }, "area"), [4.67]],
+    warpPerspective: [cv.warpPerspective(first, halfPixelShift, first), [2.5, 6.5, 9]],
+  };
+}
+
+/** Returns `{ operationName: { actual, expected } }`, with matrices read as rounded numbers. */
+export function getOperationResults(cv) {
+  const readResult = (result) =>
+    result.handle ? Array.from(cv.readMatrix(result), (value) => round(value, 2)) : result;
+  return cv.runInScope(() =>
+    mapValues(runOperations(cv), ([actual, expected]) => ({
+      actual: readResult(actual),
+      expected,
+    })),
+  );
+}
