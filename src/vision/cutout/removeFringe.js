@@ -1,6 +1,6 @@
-const WINDOW_SIZE_PX = 5;
+const WINDOW_SIZE_PX = 7;
 
-// A larger cutout is a close-up with a softer edge. It gets a wider band, at half the resolution.
+// The mean colours of a larger cutout are computed at half its resolution.
 const MAX_FULL_RESOLUTION_PIXEL_COUNT = 400 * 400;
 
 /** Normalised convolution: the mean of the `interior` colours near each pixel, and their weight. */
@@ -26,7 +26,7 @@ export function removeFringe(cv, colors, alpha) {
   return cv.runInScope(() => {
     const isLarge = alpha.width * alpha.height > MAX_FULL_RESOLUTION_PIXEL_COUNT;
     const opaque = cv.compareValues(alpha, "==", 255);
-    const interior = isLarge ? cv.applyMorphology(opaque, "erode", 1, "square") : opaque;
+    const interior = cv.applyMorphology(opaque, "erode", 1, "square");
     const { meanColors, weight } = spreadInteriorColors(cv, colors, interior, isLarge ? 2 : 1);
     const thinParts = cv.applyMask(alpha, cv.compareValues(weight, "==", 0));
     return cv.selectByMask(cv.getMaximum(interior, thinParts), colors, meanColors);

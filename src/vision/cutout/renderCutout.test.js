@@ -1,7 +1,9 @@
 import sharp from "sharp";
 import { getBoundingBox } from "@/utils/geometry/polygon";
+import { getRectangleCorners } from "@/utils/geometry/quad";
 import { findMarker, getOpaqueShare, getPixel } from "../../../test/vision/inspectImage";
 import { detectScene, openScene } from "../../../test/vision/openScene";
+import { normalizePoints } from "../photoCoordinates";
 
 const FLAT_TILTED_VIEW = { tiltDegrees: 35, tiltAxisDegrees: 30, thicknessMm: 0, fillRatio: 0.5 };
 const expectNear = (x, y) => ({ x: expect.closeTo(x, 1.5), y: expect.closeTo(y, 1.5) });
@@ -106,16 +108,17 @@ test("a magnet whose corners leave the photo keeps its whole face", async () => 
 test.each([120, 220])(
   "a blue disc of radius %i has no fringe from a yellow table",
   async (radius) => {
-    const { assetStore, processor, photo, renderCrop } = await openScene();
+    const { assetStore, photo, renderCrop } = await openScene();
     const svg = `<svg width="640" height="480"><rect width="640" height="480" fill="#dcdc28"/>
     <circle cx="320" cy="240" r="${radius}" fill="#2828dc"/></svg>`;
     await assetStore.writeBytes(
       photo.name,
       await sharp(Buffer.from(svg)).blur(0.8).jpeg({ quality: 90 }).toBuffer(),
     );
-    const { candidates } = await processor.detectCandidates(photo);
+    const bounds = { x: 320 - radius, y: 240 - radius, width: 2 * radius, height: 2 * radius };
+    const cropQuad = normalizePoints(getRectangleCorners(bounds), photo);
 
-    const { pixels } = await renderCrop(candidates[0]);
+    const { pixels } = await renderCrop({ cropQuad, cropOptions: { maskMode: "round" } });
 
     const getTableShare = ({ red }) => (red - 0x28) / (0xdc - 0x28);
     expect(pixels.filter((pixel) => pixel.alpha > 0 && getTableShare(pixel) > 0.15).length).toBe(0);

@@ -1,5 +1,6 @@
 import maxBy from "lodash/maxBy";
 import range from "lodash/range";
+import sortBy from "lodash/sortBy";
 import { createLine, getLinePosition, intersectLines } from "@/utils/geometry/line";
 import { getCrossProduct, getDistance, getMeanPoint } from "@/utils/geometry/point";
 import {
@@ -10,6 +11,7 @@ import {
 } from "@/utils/geometry/polygon";
 import { isConvexQuad } from "@/utils/geometry/quad";
 import { fitSide } from "./fitSide";
+import { removeAppendages } from "./removeAppendages";
 
 const SAMPLE_COUNT = 320;
 const CORNER_SEARCH_PASS_COUNT = 3;
@@ -23,6 +25,7 @@ const MAX_ROUGHNESS_RATIO = 0.022;
 // A rounded corner of radius r lies (√2 − 1) r from the intersection of its two sides.
 const RADIUS_PER_CORNER_GAP = 1 / (Math.SQRT2 - 1);
 const MAX_CORNER_SHARE_OF_SIDE = 0.22;
+const MIN_BODY_SHARE = 0.6;
 const MAX_AREA_MISMATCH = 0.09;
 
 /** The sample indexes from `start` up to but excluding `end`, wrapping around. */
@@ -63,7 +66,7 @@ function trimRoundedCorners(arcs, corners, size) {
     Math.min(...[...arcs.at(index - 1), ...arcs[index]].map((point) => getDistance(point, corner))),
   );
   // The second largest, because one corner may be chipped or outside the frame.
-  const radius = RADIUS_PER_CORNER_GAP * gaps.sort((first, second) => second - first)[1];
+  const radius = RADIUS_PER_CORNER_GAP * sortBy(gaps)[2];
   return mapEdges(corners, (start, end, index) => {
     const line = createLine(start, end);
     const length = getDistance(start, end);
@@ -75,14 +78,27 @@ function trimRoundedCorners(arcs, corners, size) {
 }
 
 /**
+ * One uneven side may be a flaw in the outline. Two mean a sculpted shape, whose straight sides
+ * need not be at right angles either.
+ */
+function shareAngleError(sides) {
+  const secondLargest = sortBy(sides, "angleError")[2].angleError;
+  return sides.map((side) => ({ ...side, angleError: Math.max(side.angleError, secondLargest) }));
+}
+
+/**
  * Fits four lines to `outline` and intersects them, which gives sub-pixel corners even where the
  * magnet's own are rounded. Returns `{ corners, sides }`, clockwise, where side `index` starts at
  * corner `index`, or null when four lines do not explain the outline.
  */
 export function fitQuad(outline, photoSize) {
-  const samples = orientClockwise(resamplePolygon(outline, SAMPLE_COUNT));
+  const body = removeAppendages(resamplePolygon(outline, SAMPLE_COUNT));
+  const samples = orientClockwise(resamplePolygon(body, SAMPLE_COUNT));
   const area = getPolygonArea(samples);
   const size = Math.sqrt(area);
+  if (area <= MIN_BODY_SHARE * getPolygonArea(outline)) {
+    return null;
+  }
 
   // Where the outline follows the border of the photo, it is not an edge of the magnet.
   const arcs = splitAtCorners(samples).map((arc) =>
@@ -94,5 +110,5 @@ export function fitQuad(outline, photoSize) {
     quad !== null &&
     quad.sides.every(({ roughness }) => roughness < MAX_ROUGHNESS_RATIO * size) &&
     Math.abs(area / getPolygonArea(quad.corners) - 1) < MAX_AREA_MISMATCH;
-  return explainsOutline ? quad : null;
+  return explainsOutline ? { ...quad, sides: shareAngleError(quad.sides) } : null;
 }

@@ -33,6 +33,15 @@ test("a bump on one side does not move the corners", () => {
   expect(getCornerError(outline, corners)).toBeLessThan(0.2);
 });
 
+test.each([120, 295])("a tassel at x = %i is not taken for a corner", (x) => {
+  const corners = getRectangleCorners({ x: 100, y: 100, width: 400, height: 300 });
+  const tassel = createPoints(x + 10, 400, x + 30, 800, x - 20, 800, x, 400);
+
+  expect(getCornerError([...corners.slice(0, 3), ...tassel, corners[3]], corners)).toBeLessThan(
+    0.2,
+  );
+});
+
 test("a corner outside the photo is recovered from its two sides", () => {
   const corners = createPoints(-10, 200, 390, 100, 465, 400, 65, 500);
 

@@ -1,4 +1,3 @@
-import { fitEllipse } from "@/utils/geometry/ellipse";
 import {
   chainHomographies,
   createRotation,
@@ -8,11 +7,9 @@ import {
 import { getBoundingBox } from "@/utils/geometry/polygon";
 import { getRectangleCorners, orderQuadCorners } from "@/utils/geometry/quad";
 import { getSafePhotoToPlane } from "./camera";
+import { getShapeRotation } from "./getShapeRotation";
 import { compareWithRectangle, isRectangle, wrapAngle } from "./rectangularity";
 import { getSnapTolerance, snapToEllipse, snapToRoundedRectangle } from "./snapOutline";
-
-const MAX_OVAL_ERROR = 0.012;
-const MIN_OVAL_AXIS_RATIO = 1.15;
 
 // An outline that exceeds a fitted side by less than this fraction of its size has a straight
 // edge and noise. One that exceeds it by more has a wavy edge or an ornament, which must be kept.
@@ -60,17 +57,15 @@ function levelRectangle({ outline, quad }, photoToPlane) {
 
 function levelOtherShape({ outline }, photoToPlane, hasPose) {
   const snappedOutline = snapToEllipse(outline, getSnapTolerance(outline));
-  const { angle, axisRatio, error } = fitEllipse(transformPoints(photoToPlane, snappedOutline));
-  // Without a pose an oval may be a tilted disc, whose axes say nothing about its upright.
-  const isOval = hasPose && error < MAX_OVAL_ERROR && axisRatio > MIN_OVAL_AXIS_RATIO;
-  const photoToLevel = addLevelling(photoToPlane, isOval ? angle : 0);
+  const rotation = getShapeRotation(transformPoints(photoToPlane, snappedOutline), hasPose);
+  const photoToLevel = addLevelling(photoToPlane, rotation);
   const levelOutline = transformPoints(photoToLevel, snappedOutline);
   return { photoToLevel, levelOutline, bounds: getBoundingBox(levelOutline) };
 }
 
 /**
- * Frames a magnet in the front view of its plane. Rectangles and ovals are levelled to the nearest
- * quarter turn, and other shapes keep the photo's upright. `shape.quad` and `pose` may be null.
+ * Frames a magnet in the front view of its plane. Boxy shapes and ovals are levelled to the nearest
+ * quarter turn, and the others keep the photo's upright. `shape.quad` and `pose` may be null.
  * Returns the final `outline` and the frame's `corners`, in pixels, and its true `aspectRatio`.
  */
 export function frameMagnet(shape, pose, photoSize) {

@@ -134,3 +134,11 @@ test.each([
     expect(getDistance(frames[0].corners[0], magnets[0].corners[cornerIndex])).toBeLessThan(1);
   },
 );
+
+test.each(["oval", "trapezoid"])("the %s beside a rectangle is levelled too", async (shape) => {
+  const magnets = [LEVEL_RECTANGLE, { ...LEVEL_RECTANGLE, shape, rotationDegrees: 20 }];
+
+  const { frames } = await correctScene({ magnets, tiltDegrees: 20 });
+
+  expect(frames[1].aspectRatio).toBeCloseTo(1.5, 1);
+});

@@ -85,10 +85,10 @@ function projectOntoEllipse(points, { toUnitCircle }) {
 }
 
 /** Fits again with the farthest samples moved onto `ellipse`, where they no longer pull on it. */
-function refitWithoutOutliers(samples, ellipse) {
+function refitWithoutOutliers(samples, ellipse, minLimit) {
   const projections = projectOntoEllipse(samples, ellipse);
   const distances = zipWith(samples, projections, getDistance);
-  const limit = OUTLIER_LIMIT_IN_MEDIANS * sortBy(distances)[SAMPLE_COUNT / 2];
+  const limit = Math.max(OUTLIER_LIMIT_IN_MEDIANS * sortBy(distances)[SAMPLE_COUNT / 2], minLimit);
   return fitEllipse(
     samples.map((point, index) => (distances[index] < limit ? point : projections[index])),
   );
@@ -100,11 +100,12 @@ export function snapToEllipse(outline, tolerance) {
   if (ellipse.error > MAX_ELLIPSE_ERROR) {
     return outline;
   }
+  const size = getSize(samples);
   for (let iteration = 0; iteration < ELLIPSE_REFIT_COUNT; iteration += 1) {
-    ellipse = refitWithoutOutliers(samples, ellipse);
+    ellipse = refitWithoutOutliers(samples, ellipse, tolerance * size);
   }
   const distances = zipWith(samples, projectOntoEllipse(samples, ellipse), getDistance);
-  return hasOnlySmallDefects(distances, getSize(samples), tolerance)
+  return hasOnlySmallDefects(distances, size, tolerance)
     ? transformPoints(invertHomography(ellipse.toUnitCircle), createCircle(1))
     : outline;
 }
