@@ -48,6 +48,26 @@ test("an approval unlocks while the screen is open", async () => {
   expect(await screen.findByText("You’re a Collector!")).toBeOnTheScreen();
 });
 
+test("a refund while the screen is open offers the purchase again", async () => {
+  await openUpgrade();
+  await pressControl(BUY_LABEL);
+  await screen.findByText("You’re a Collector!");
+
+  await act(async () => adapters.billing.revokePurchase());
+
+  expect(await screen.findByRole("button", { name: BUY_LABEL })).toBeEnabled();
+});
+
+test("Buy reports a connection that was lost without an event", async () => {
+  await openUpgrade();
+  await screen.findByText(BUY_LABEL);
+  jest.spyOn(adapters.networkMonitor, "isOnline").mockResolvedValue(false);
+
+  await pressControl(BUY_LABEL);
+
+  expect(await screen.findByText("You’re offline")).toBeOnTheScreen();
+});
+
 test("Buy is disabled while the store is unreachable, until Retry loads the price", async () => {
   adapters.billing.configure({ isReachable: false });
   await openUpgrade();

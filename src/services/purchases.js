@@ -93,7 +93,7 @@ export function createPurchaseService({ billing, networkMonitor, settings }) {
       return result.receiptId ? "restored" : EMPTY_RESTORE_OUTCOMES[result.status];
     },
 
-    /** Applies purchases that complete outside `buyCollector`, until the result is called. */
+    /** Applies purchases that complete outside `buyCollector`. Returns a function that stops it. */
     watchPurchases() {
       const removeListeners = [
         billing.addPurchaseListener(handlePurchaseEvent),

@@ -188,6 +188,14 @@ describe("relocking", () => {
     expect(isUnlocked()).toBe(true);
   });
 
+  test("a restore while offline does not relock", async () => {
+    services.adapters.networkMonitor.setOnline(false);
+
+    await purchases.restoreCollector();
+
+    expect(isUnlocked()).toBe(true);
+  });
+
   test("a verified revocation relocks", async () => {
     await emitTransaction(REVOKED);
 

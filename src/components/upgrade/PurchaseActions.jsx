@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { AppButton } from "@/components/button/AppButton";
 import { AppText } from "@/components/common/AppText";
 import { COMPACT_FONT_SCALE } from "@/constants/theme";
@@ -5,6 +6,8 @@ import { useCollectorPrice } from "@/hooks/upgrade/useCollectorPrice";
 import { useTranslation } from "@/hooks/useTranslation";
 import { PurchaseNotice } from "./PurchaseNotice";
 
+// A refund has reversed a success that is seen here. The offline notice follows the price instead.
+const OUTCOMES_WITHOUT_NOTICE = [null, "success", "restored", "offline"];
 const PRICE_NOTICES = { offline: "offline", failed: "priceUnavailable" };
 const BUY_LABELS = {
   loading: "upgrade.loadingPrice",
@@ -17,10 +20,15 @@ export function PurchaseActions({ runningAction, outcome, runAction }) {
   const { t } = useTranslation();
   const { priceStatus, price, reloadPrice } = useCollectorPrice();
   const priceNotice = PRICE_NOTICES[priceStatus];
-  // The price follows the connection, so its offline notice goes away when the connection returns.
-  const notice = outcome && outcome !== "offline" ? outcome : priceNotice;
+  const notice = OUTCOMES_WITHOUT_NOTICE.includes(outcome) ? priceNotice : outcome;
   const isBuying = runningAction === "buy";
   const isRestoring = runningAction === "restore";
+
+  useEffect(() => {
+    if (outcome === "offline") {
+      reloadPrice();
+    }
+  }, [outcome, reloadPrice]);
 
   return (
     <>
