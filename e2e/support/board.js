@@ -1,7 +1,6 @@
 import { openTab, queryRows, tapControl } from "./app";
 import { expect } from "./test";
-
-const MOVE_STEP_COUNT = 6;
+import { startGesture } from "./touch";
 
 export function getBoardMagnets(page, name) {
   return page.getByTestId("board-canvas").getByRole("button", { name });
@@ -43,16 +42,9 @@ export function listSavedTransforms(page, boardName) {
   );
 }
 
-/** Sends real touch input along `getTouchPoints(fraction)`, for fractions from 0 to 1. */
 async function performGesture(page, getTouchPoints) {
-  const session = await page.context().newCDPSession(page);
-  const sendTouches = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await sendTouches("touchStart", getTouchPoints(0));
-  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-    await sendTouches("touchMove", getTouchPoints(step / MOVE_STEP_COUNT));
-  }
-  await sendTouches("touchEnd", []);
+  const endGesture = await startGesture(page, getTouchPoints);
+  await endGesture();
 }
 
 export async function dragElement(locator, offset) {

@@ -1,25 +1,19 @@
 import times from "lodash/times";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { SectionCard } from "@/components/common/SectionCard";
 import { RADII, SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
 import { GRID_CARD_PADDING, GRID_GUTTER, useGridLayout } from "@/hooks/library/useGridLayout";
+import { usePulsingOpacity } from "@/hooks/usePulsingOpacity";
 
 const ROW_COUNT = 3;
-const PULSE_DURATION_MS = 700;
-const PULSE_OPACITY = 0.4;
 
 /** Stands in for the grid while the collection is indexed. */
 export function GridSkeleton() {
   const fill = { backgroundColor: useAppTheme().colors.outlineVariant };
   const { columnCount } = useGridLayout();
-  const opacity = useSharedValue(1);
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(PULSE_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+  const opacity = usePulsingOpacity();
 
   return (
     <SectionCard aria-hidden style={styles.card}>

@@ -30,9 +30,14 @@ export function createCropEditor({ imageProcessor, assets }, photo, initialCrop)
     requireValidQuad(cropQuad, photo);
     const crop = await fitCrop(draft);
     // An unmoved quad keeps the proportions that were measured together with its neighbours.
-    const { cropOptions } = isEqual(cropQuad, initialCrop.cropQuad) ? initialCrop : crop;
+    const measuredCrop = isEqual(cropQuad, initialCrop.cropQuad) ? initialCrop : crop;
+    const { rectifiedAspectRatio } = measuredCrop.cropOptions;
     const outline = draft.maskMode === "round" ? getInscribedEllipse(cropQuad) : crop.outline;
-    return { outline, cropQuad, cropOptions: { ...cropOptions, ...editedOptions } };
+    return {
+      outline,
+      cropQuad,
+      cropOptions: { ...crop.cropOptions, ...editedOptions, rectifiedAspectRatio },
+    };
   }
 
   async function renderDraft(draft) {

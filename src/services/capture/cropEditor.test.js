@@ -59,3 +59,13 @@ test("buildCrop refuses a crossed quad", async () => {
 
   await expect(result).rejects.toMatchObject({ code: "quadCrossed" });
 });
+
+test("changing only the mask keeps the measured proportions", async () => {
+  const { editor, draft, imageProcessor } = await openEditor();
+  const cropOptions = { rectifiedAspectRatio: 1.8 };
+  jest.spyOn(imageProcessor, "createQuadCandidate").mockResolvedValue({ cropOptions });
+
+  const crop = await editor.buildCrop({ ...draft, maskMode: "rectangle" });
+
+  expect(crop.cropOptions.rectifiedAspectRatio).toBe(2);
+});
