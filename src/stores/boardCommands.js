@@ -1,7 +1,7 @@
 import { createTransformEdit, EMPTY_EDIT } from "@/domain/board/edits";
 import { findEntry, sortEntriesByAge } from "@/domain/board/entries";
 import { positionInFreeSpace } from "@/domain/board/freeSpace";
-import { getBackZ, getFrontZ } from "@/domain/board/stacking";
+import { getBackZ, getDropZ, getFrontZ } from "@/domain/board/stacking";
 import { layOutEntries } from "@/domain/layouts";
 
 /** What the user can do in the Board Editor. Each command makes at most one undo step. */
@@ -22,8 +22,9 @@ export function createBoardCommands({ store, autosave, commitEdit }) {
   /** `magnetId` is null after a touch on the background, and `pose` is null after a tap. */
   function endGesture(magnetId, pose) {
     selectMagnet(magnetId);
-    if (pose) {
-      transformMagnet(magnetId, pose);
+    const entry = findEntry(getEntries(), magnetId);
+    if (entry && pose) {
+      transformMagnet(magnetId, { ...pose, z: getDropZ(getEntries(), entry, pose) });
     }
     autosave.scheduleSave();
   }

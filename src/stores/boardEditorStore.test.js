@@ -60,6 +60,22 @@ test("bringToFront and sendToBack reorder the stack", () => {
   expect(listStackedIds()).toEqual([...magnetIds].reverse());
 });
 
+test("a magnet dropped on another lands in front of it", () => {
+  editor.endGesture(magnetIds[0], { x: 0.1 });
+
+  editor.endGesture(magnetIds[0], { x: 0.3 });
+
+  expect(listStackedIds().at(-1)).toBe(magnetIds[0]);
+});
+
+test("a small move keeps a magnet behind those that cover it", () => {
+  editor.endGesture(magnetIds[0], { x: 0.35 });
+
+  editor.endGesture(magnetIds[0], { x: 0.38 });
+
+  expect(listStackedIds()).toEqual(magnetIds);
+});
+
 test("a command that changes nothing adds no undo step", () => {
   editor.endGesture(magnetIds[0], null);
   editor.bringToFront(magnetIds[2]);

@@ -30,6 +30,7 @@ export const BoardMagnet = memo(function BoardMagnet({
   const poseStyle = useAnimatedStyle(() => {
     const center = scalePoint(getPoseCenter(pose.get()), canvasWidth);
     return {
+      zIndex: Math.round(lift.get()),
       transform: [
         ...getCenteredTransform(center, unitSize, pose.get().rotation),
         { scale: pose.get().scale * (1 + LIFT_SCALE_GAIN * lift.get()) },

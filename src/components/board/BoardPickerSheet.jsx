@@ -34,8 +34,7 @@ function BoardRow({ board, magnetIds, onPress }) {
           : t("common.magnetCount", { count: presentIds.size })
       }
       trailing={hasAllMagnets && <AppIcon name="check" color="primary" />}
-      disabled={hasAllMagnets}
-      onPress={onPress}
+      onPress={hasAllMagnets ? undefined : onPress}
     />
   );
 }

@@ -38,7 +38,7 @@ export function SelectionFrame({ magnet: { id, aspectRatio }, pose, canvasWidth,
 }
 
 const styles = StyleSheet.create({
-  layer: { zIndex: 1, pointerEvents: "none" },
+  layer: { zIndex: 2, pointerEvents: "none" },
   frame: {
     position: "absolute",
     borderRadius: RADII.control,

@@ -33,11 +33,10 @@ function isOnHandle({ selectedTarget, canvasWidth }, point) {
   }
   const { aspectRatio, pose } = selectedTarget;
   const handleCenter = scalePoint(getHandleCenter(aspectRatio, pose, canvasWidth), 1 / canvasWidth);
-  const maxDistance = Math.min(
-    TOUCH_TARGET_SIZE / 2 / canvasWidth,
-    getDistance(point, getPoseCenter(pose)),
-  );
-  return getDistance(point, handleCenter) < maxDistance;
+  const touchRadius = TOUCH_TARGET_SIZE / 2 / canvasWidth;
+  // A touch near the centre always drags, even in a corner, where the handle lies over the magnet.
+  const isNearCenter = getDistance(point, getPoseCenter(pose)) < touchRadius;
+  return !isNearCenter && getDistance(point, handleCenter) < touchRadius;
 }
 
 function chooseTarget(state, touches) {

@@ -1,3 +1,8 @@
+import { getMagnetBounds } from "./geometry";
+
+/** A move that covers at most this much more of an already covered magnet keeps its layer. */
+const MAX_COVERED_SHARE_GAIN = 0.25;
+
 /** Sorts from back to front. Sync can produce equal `z` values, which the id then orders. */
 export function compareStackOrder(first, second) {
   "worklet";
@@ -10,4 +15,31 @@ export function getFrontZ(entries) {
 
 export function getBackZ(entries) {
   return Math.min(...entries.map(({ transform }) => transform.z)) - 1;
+}
+
+function getOverlapLength(center, length, otherCenter, otherLength) {
+  const overlap = (length + otherLength) / 2 - Math.abs(center - otherCenter);
+  return Math.max(0, Math.min(overlap, length, otherLength));
+}
+
+function getCoveredShare(bounds, cover) {
+  const width = getOverlapLength(bounds.x, bounds.width, cover.x, cover.width);
+  const height = getOverlapLength(bounds.y, bounds.height, cover.y, cover.height);
+  return (width * height) / (bounds.width * bounds.height);
+}
+
+/** Returns the `z` of an entry released at `pose`: in front when it is dropped on another magnet. */
+export function getDropZ(entries, { magnet, transform }, pose) {
+  const startBounds = getMagnetBounds(magnet.aspectRatio, transform);
+  const endBounds = getMagnetBounds(magnet.aspectRatio, { ...transform, ...pose });
+  const isDroppedOn = (other) => {
+    const cover = getMagnetBounds(other.magnet.aspectRatio, other.transform);
+    const startShare = getCoveredShare(startBounds, cover);
+    const maxShare = startShare > 0 ? startShare + MAX_COVERED_SHARE_GAIN : 0;
+    return getCoveredShare(endBounds, cover) > maxShare;
+  };
+  const entriesInFront = entries.filter(
+    (other) => compareStackOrder(transform, other.transform) < 0,
+  );
+  return entriesInFront.some(isDroppedOn) ? getFrontZ(entries) : transform.z;
 }

@@ -19,12 +19,14 @@ const MAX_EXTRA_GAP_RATIO = 0.5;
 
 const MAX_ITEM_HEIGHT = 0.6;
 
-// Separate rows do not fit when they are lower than LEGIBLE_ITEM_HEIGHT, or when they would form a
-// thin column, provided that shared rows enlarge the magnets by MIN_SHARED_ROW_GAIN or more.
+// Groups share rows when separate rows are lower than LEGIBLE_ITEM_HEIGHT and sharing enlarges the
+// magnets by MIN_SHARED_ROW_GAIN or more.
 const LEGIBLE_ITEM_HEIGHT = 0.125;
+const MIN_SHARED_ROW_GAIN = 1.4;
+
+// They also share rows when many small groups would form a thin column.
 const MAX_COLUMN_ROW_COUNT = 6;
 const MIN_MEAN_GROUP_SIZE = 1.5;
-const MIN_SHARED_ROW_GAIN = 1.4;
 
 /** Returns the items grouped by `getKey(item)` in ascending order, with the empty key last. */
 export function groupItems(items, getKey) {
@@ -77,7 +79,10 @@ function chooseBlocks(groups) {
   const maxItemHeight = Math.min(MAX_ITEM_HEIGHT, getEqualShareEdge(itemCount));
   const isThinColumn =
     groups.length > MAX_COLUMN_ROW_COUNT && itemCount < groups.length * MIN_MEAN_GROUP_SIZE;
-  const isLegible = ({ itemHeight }) => itemHeight >= LEGIBLE_ITEM_HEIGHT && !isThinColumn;
+  if (isThinColumn) {
+    return fitBlocks([groups], maxItemHeight);
+  }
+  const isLegible = ({ itemHeight }) => itemHeight >= LEGIBLE_ITEM_HEIGHT;
   const groupBlocks = groups.map((group) => [group]);
 
   const unwrapped = fitBlocks(groupBlocks, maxItemHeight, groups.length);
