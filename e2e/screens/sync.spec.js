@@ -65,8 +65,9 @@ test("Sync", async ({ page }) => {
   await openTab(page, "Settings");
   await inspectState(page, "sync-no-account", "No cloud account is connected.");
 
-  await callCloud(page, "importSnapshot", [["v2.magnet.json", Uint8Array.of(1)]]);
-  await syncWithSwitches(page, { cloudAccount: "default" });
+  await setSwitches(page, { cloudAccount: "default" });
+  await callCloud(page, "put", "v2.magnet.json", Uint8Array.of(1));
+  await tapControl(page, "Cloud sync", "switch");
   await inspectState(page, "sync-merge", "Your cloud already has a collection");
   await openTab(page, "Library");
   await inspectScreen(page, "sync-notice-merge");
