@@ -1,11 +1,11 @@
 import { v5 as createNameUuid } from "uuid";
+import { FREE_BOARD_LIMIT } from "@/constants/limits";
 import { getPlacementId } from "@/domain/placementId";
 import { encodeRecord } from "@/domain/sync/cloudContent";
 import { getImageKey, getRecordKey } from "@/domain/sync/cloudKeys";
 import { createSampleCollection } from "./createSampleCollection";
 import { SAMPLE_MAGNETS } from "./sampleMagnets";
 
-const BOARD_COUNT = 3;
 const VERSION = { updatedAt: "2026-06-01T12:00:00.000Z", deviceId: "0".repeat(16), deleted: false };
 
 // The fake cloud is rebuilt at each launch, so random ids would duplicate an imported collection.
@@ -63,7 +63,7 @@ export async function createSampleSnapshot() {
   await createSampleCollection(
     createSnapshotWriter(snapshot, imagesByName),
     { writeBytes: (name, bytes) => imagesByName.set(name, bytes) },
-    { magnetCount: SAMPLE_MAGNETS.length, boardCount: BOARD_COUNT },
+    { magnetCount: SAMPLE_MAGNETS.length, boardCount: FREE_BOARD_LIMIT },
   );
   return snapshot;
 }

@@ -1,4 +1,5 @@
 import { EmptyPlaceholder } from "@/components/common/EmptyPlaceholder";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/hooks/useTranslation";
 
 // The codes that have a title and a message of their own.
@@ -13,18 +14,18 @@ const ILLUSTRATION_NAMES = {
 export function ImportStopped({ errorCode }) {
   const { t, translateError } = useTranslation();
   const illustration = ILLUSTRATION_NAMES[errorCode];
+  const content = illustration
+    ? {
+        illustration,
+        title: t(`import.stopped.${errorCode}.title`),
+        message: t(`import.stopped.${errorCode}.message`),
+      }
+    : {
+        illustration: "error",
+        title: t("import.failedTitle"),
+        message: translateError({ code: errorCode }),
+      };
+  useAnnouncement(content.title);
 
-  return illustration ? (
-    <EmptyPlaceholder
-      illustration={illustration}
-      title={t(`import.stopped.${errorCode}.title`)}
-      message={t(`import.stopped.${errorCode}.message`)}
-    />
-  ) : (
-    <EmptyPlaceholder
-      illustration="error"
-      title={t("import.failedTitle")}
-      message={translateError({ code: errorCode })}
-    />
-  );
+  return <EmptyPlaceholder {...content} />;
 }

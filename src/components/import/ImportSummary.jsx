@@ -5,6 +5,7 @@ import { SectionCard } from "@/components/common/SectionCard";
 import { ReportSection } from "@/components/sync/ReportSection";
 import { SPACING } from "@/constants/theme";
 import { describeReport } from "@/domain/sync/statusText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/hooks/useTranslation";
 import { MagnetCluster } from "./MagnetCluster";
 
@@ -21,13 +22,15 @@ export function ImportSummary({ summary: { magnetCount, boardCount, report } }) 
   const translator = useTranslation();
   const { t } = translator;
   const outcome = describeReport(translator, report).length === 0 ? "complete" : "incomplete";
+  const title = t(`import.${outcome}.title`);
+  useAnnouncement(title);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <MagnetCluster />
       <View style={styles.text}>
         <AppText role="heading" variant="title" align="center">
-          {t(`import.${outcome}.title`)}
+          {title}
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
           {t(`import.${outcome}.message`)}

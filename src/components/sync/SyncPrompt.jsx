@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   },
   button: {
     flexGrow: 1,
+    minWidth: "42%",
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

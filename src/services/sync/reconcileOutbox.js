@@ -1,6 +1,7 @@
 import difference from "lodash/difference";
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
+import reject from "lodash/reject";
 import { getCloudState } from "@/domain/sync/merge";
 import { listAssetReferences } from "@/repositories/assetReferences";
 import { dequeueChanges, enqueueChanges, listOutbox } from "@/repositories/outbox";
@@ -25,12 +26,16 @@ async function markPending(connection, versions) {
 }
 
 async function reconcileRecords({ rejectedKeys }, connection, listing) {
-  const hasCloudState = (state) => (version) =>
-    getCloudState(listing, version, rejectedKeys) === state;
-  const versions = await listVersions(connection);
-  const [syncedVersions, queuedVersions] = partition(versions, { syncState: "synced" });
-  await markSynced(connection, queuedVersions.filter(hasCloudState("uploaded")));
-  await markPending(connection, syncedVersions.filter(hasCloudState("absent")));
+  const {
+    uploaded = [],
+    queued = [],
+    absent = [],
+  } = groupBy(await listVersions(connection), (version) =>
+    getCloudState(listing, version, rejectedKeys),
+  );
+  const isSynced = ({ syncState }) => syncState === "synced";
+  await markSynced(connection, reject(uploaded, isSynced));
+  await markPending(connection, [...queued, ...absent].filter(isSynced));
 }
 
 async function reconcileImages({ assetStore }, connection, listing) {

@@ -29,15 +29,22 @@ export async function injectFaults(world, device, runInterleavedStep) {
     Object.assign(adapter, interceptMethods(adapter, methodNames, interceptCall));
   }
 
+  // As on iCloud, a queued file is visible only to the device that wrote it.
+  const writtenKeys = new Set();
+  const isVisible = ({ key, isUploaded }) => isUploaded || writtenKeys.has(key);
+
   device.interceptCall = async (methodName, key, runCall) => {
     throwAtRandom(CLOUD_FAULT_PROBABILITY, CLOUD_ERROR_CODES);
+    if (methodName === "put") {
+      writtenKeys.add(key);
+    }
     const result = await runCall();
     if (isDrawn(INTERLEAVING_PROBABILITY)) {
       await runInterleavedStep();
     }
     // The call took effect, but its response is lost.
     throwAtRandom(CLOUD_FAULT_PROBABILITY / 2, ["cloudTimeout"]);
-    return result;
+    return methodName === "list" ? result.filter(isVisible) : result;
   };
   const { assetStore, openDatabase } = device.adapters;
   injectLocalFaults(assetStore, ["readBytes", "writeBytes", "removeFile"], FILE_FAULT_PROBABILITY);
