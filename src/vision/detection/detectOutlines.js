@@ -1,91 +1,61 @@
-import { getPolygonArea } from "@/utils/geometry/polygon";
-import { getColorEvidence } from "./colorEvidence";
-import { getEdgeEvidence, getGradients, measureTexture } from "./edgeEvidence";
-import { findSurface } from "./findSurface";
-import { convertToLogColor, getBlackOffsets } from "./logColor";
-import { createFrameMask, createValueReader, sampleColors, scaleSize } from "./matrixHelpers";
-import { createProfileReader } from "./profiles";
-import { getRidgeMask, proposeRegions } from "./proposeRegions";
-import { snapToNearestEdge, snapToSilhouette } from "./refineRing";
-import { removeSideWall } from "./removeSideWall";
-import { splitAtNecks } from "./splitAtNecks";
-import { findPaleBorder } from "./findPaleBorder";
-import { findHoles } from "./findHoles";
-import { scoreRegion } from "./scoreRegion";
-import { findCore, removeClutter, selectRegions } from "./selectRegions";
-import { getMedianColor } from "./statistics";
+import { gatherEvidence } from "./evidence/gatherEvidence";
+import { createProfileReader } from "./outline/createProfileReader";
+import { traceMagnet } from "./outline/traceMagnet";
+import { findRegions } from "./regions/findRegions";
 
-const WORKING_LONG_EDGE_PIXELS = 768;
-const LEVELS = [
-  { edge: 4, color: 1000, gap: 2 },
-  { edge: 1000, color: 4, radius: 1 },
-  { edge: 6, color: 5 },
-  { edge: 5, color: 3.5, radius: 7 },
-  { edge: 8, color: 1000, gap: 1 },
-  { edge: 10, color: 9 },
-  { edge: 22, color: 18 },
-];
+/** Reads `image` at full resolution, and converts between its pixels and those of `evidence`. */
+function createPhotoReader(cv, image, evidence) {
+  const scaleX = evidence.width / image.width;
+  const scaleY = evidence.height / image.height;
+  return {
+    scale: Math.min(scaleX, scaleY),
+    readProfile: createProfileReader(cv, image, evidence),
+    readColor: evidence.readColor,
+    enlargeRing: (ring) => ring.map(({ x, y }) => ({ x: x / scaleX, y: y / scaleY })),
+    shrinkRay: ({ point, normal }) => ({
+      point: { x: point.x * scaleX, y: point.y * scaleY },
+      normal,
+    }),
+  };
+}
 
-export function detectOutlines(cv, photo, { region, checkpoint }) {
+/** Clamps a ring found in the crop `bounds` to that crop, and moves it to the photo's origin. */
+function moveToPhoto(ring, { x: left = 0, y: top = 0, width, height }) {
+  return ring.map(({ x, y }) => ({
+    x: left + Math.min(Math.max(x, 0), width),
+    y: top + Math.min(Math.max(y, 0), height),
+  }));
+}
+
+/**
+ * Resolves to `{ outline, holes }` for the face of each magnet in the RGB `image`, as dense
+ * clockwise polygons in pixels from its top left corner. `region`, a rectangle of whole pixels,
+ * limits the search. `checkpoint` is awaited between steps, and cancels by rejecting.
+ */
+export function detectOutlines(cv, image, { region, checkpoint }) {
   return cv.runInAsyncScope(async () => {
-    const image = region ? cv.cropMatrix(photo, region) : photo;
-    const scale = Math.min(1, WORKING_LONG_EDGE_PIXELS / Math.max(image.width, image.height));
-    const working = cv.resizeMatrix(image, scaleSize(image, scale), "area");
-    const frameMask = createFrameMask(
-      cv,
-      working,
-      Math.floor(0.04 * Math.min(working.width, working.height)),
-    );
-    const surfaceRgb = getMedianColor(sampleColors(cv, working, frameMask));
-    const blackOffsets = getBlackOffsets(surfaceRgb);
-    const levelStep = 1 / (surfaceRgb[1] + blackOffsets[1]);
-    const logImage = convertToLogColor(cv, working, blackOffsets);
-    const gradients = getGradients(cv, logImage);
-    const texture = measureTexture(cv, gradients, frameMask, levelStep);
-    const edge = getEdgeEvidence(cv, gradients, texture);
+    const searchImage = region ? cv.cropMatrix(image, region) : image;
+    const evidence = await gatherEvidence(cv, searchImage, checkpoint);
+    const coarseRegions = await findRegions(cv, evidence, checkpoint);
     await checkpoint();
-    const surfaceMask = findSurface(cv, logImage, edge, levelStep);
-    const { color, darkness } = getColorEvidence(cv, logImage, surfaceMask, levelStep);
-    const evidence = { edge, color, darkness, ridgeMask: getRidgeMask(cv, edge) };
-    const maps = {
-      getDarkness: createValueReader(cv, darkness),
-      getEdge: createValueReader(cv, edge),
-      getColor: createValueReader(cv, color),
-      width: edge.width,
-      height: edge.height,
-    };
-    const regions = LEVELS.flatMap((thresholds, level) =>
-      proposeRegions(cv, evidence, thresholds).map((ring) => ({
-        level,
-        ...scoreRegion(ring, maps),
-      })),
-    );
-    const readProfile = createProfileReader(
-      { ...image, pixels: cv.readMatrix(image) },
-      { blackOffsets, ...texture },
-    );
-    const context = { readProfile, getColor: maps.getColor, scale };
-    const enlarge = (ring) => ring.map(({ x, y }) => ({ x: x / scale, y: y / scale }));
-    const finish = (ring) =>
-      snapToNearestEdge(ring, context).map(({ x, y }) => ({
-        x: x + (region?.x ?? 0),
-        y: y + (region?.y ?? 0),
-      }));
-    const selected = selectRegions(regions, maps).flatMap((item) => {
-      const parts = item.solidity < 0.95 ? splitAtNecks(item.ring, maps) : [item.ring];
-      return parts.length > 1 ? parts.map((part) => scoreRegion(part, maps)) : item;
-    });
-    return removeClutter(selected, maps).map((item) => {
-      const core = findCore(item, regions);
-      const border = core && findPaleBorder(enlarge(core.ring), context);
-      const { ring, holes } = findHoles(cv, item, evidence, maps);
-      const snapped = snapToSilhouette(enlarge(ring), context);
-      const silhouette =
-        border && getPolygonArea(border) > 1.01 * getPolygonArea(snapped) ? border : snapped;
-      return {
-        outline: finish(1 ? removeSideWall(silhouette, context) : silhouette),
-        holes: holes.map((hole) => finish(snapToNearestEdge(enlarge(hole), context, { reach: 5 }))),
+    const photo = createPhotoReader(cv, searchImage, evidence);
+    const positionRing = (ring) => moveToPhoto(ring, region ?? image);
+
+    const detections = [];
+    for (const { ring, holes, isConvex, printRing } of coarseRegions) {
+      await checkpoint();
+      const enlarged = {
+        ring: photo.enlargeRing(ring),
+        holes: holes.map(photo.enlargeRing),
+        isConvex,
+        printRing: printRing && photo.enlargeRing(printRing),
       };
-    });
+      const magnet = await traceMagnet(enlarged, photo, checkpoint);
+      detections.push({
+        outline: positionRing(magnet.outline),
+        holes: magnet.holes.map(positionRing),
+      });
+    }
+    return detections;
   });
 }

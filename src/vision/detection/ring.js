@@ -1,4 +1,5 @@
 // A ring is a closed polygon that runs clockwise on screen, so its normals point outward.
+// A ray is `{ point, normal }`: a point of a ring and its unit normal.
 import sortBy from "lodash/sortBy";
 import { getCrossProduct } from "@/utils/geometry/point";
 import { getPerimeter, getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
@@ -28,11 +29,19 @@ export function getOutwardNormal(start, end) {
   return { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
 }
 
-/** The normal at each point, from the chord between its neighbours `span` points away. */
-export function getNormals(ring, span) {
-  return ring.map((_, index) =>
-    getOutwardNormal(getCyclicItem(ring, index - span), getCyclicItem(ring, index + span)),
+/** The point at `index`, with the normal of the chord between its neighbours `span` points away. */
+export function getRay(ring, index, span) {
+  const normal = getOutwardNormal(
+    getCyclicItem(ring, index - span),
+    getCyclicItem(ring, index + span),
   );
+  return { point: ring[index], normal };
+}
+
+/** At most `count` evenly spread indexes into `items`. */
+export function getSpreadIndexes(items, count) {
+  const length = Math.min(count, items.length);
+  return Array.from({ length }, (_, index) => Math.floor((index * items.length) / length));
 }
 
 /** The ascending indexes of the points on the convex hull, by Andrew's monotone chain. */

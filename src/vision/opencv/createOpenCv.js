@@ -5,6 +5,7 @@ import { createScopeStack } from "./createScopeStack";
 import * as fileOperations from "./fileOperations";
 import * as filterOperations from "./filterOperations";
 import * as floodOperations from "./floodOperations";
+import * as lookupOperations from "./lookupOperations";
 import * as matrixOperations from "./matrixOperations";
 import * as shapeOperations from "./shapeOperations";
 import * as warpOperations from "./warpOperations";
@@ -14,6 +15,7 @@ const OPERATIONS = {
   ...fileOperations,
   ...filterOperations,
   ...floodOperations,
+  ...lookupOperations,
   ...matrixOperations,
   ...shapeOperations,
   ...warpOperations,

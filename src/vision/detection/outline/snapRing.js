@@ -1,7 +1,7 @@
 import clamp from "lodash/clamp";
 import { findBestPath } from "./findBestPath";
 import { removeLoops } from "./removeLoops";
-import { getNormals, offsetPoint, resampleRing, smoothRing } from "./ring";
+import { getRay, offsetPoint, resampleRing, smoothRing } from "../ring";
 
 const NORMAL_SPAN = 2;
 
@@ -9,7 +9,7 @@ const NORMAL_SPAN = 2;
 export function createRays(ring, { spacingPixels, maxRayCount, smoothingCount }) {
   let points = resampleRing(ring, spacingPixels, maxRayCount);
   for (let count = 0; count < smoothingCount; count += 1) points = smoothRing(points);
-  return getNormals(points, NORMAL_SPAN).map((normal, index) => ({ point: points[index], normal }));
+  return points.map((_, index) => getRay(points, index, NORMAL_SPAN));
 }
 
 /** The vertex of the parabola through the scores around `column`. */
@@ -28,5 +28,5 @@ export function snapRing(rays, scoreRows, firstOffset, stepPenalty) {
   const points = rays.map(({ point, normal }, index) =>
     offsetPoint(point, normal, firstOffset + interpolatePeak(scoreRows[index], path[index])),
   );
-  return { ring: removeLoops(points), scores: path.map((column, row) => scoreRows[row][column]) };
+  return removeLoops(points);
 }

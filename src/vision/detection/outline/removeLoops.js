@@ -1,5 +1,5 @@
 import { getCrossProduct } from "@/utils/geometry/point";
-import { getCyclicItem } from "./ring";
+import { getCyclicItem } from "../ring";
 
 const MAX_LOOP_HALF_LENGTH = 10;
 

@@ -1,0 +1,89 @@
+import { getMedian } from "../statistics";
+import { getSquaredNorm } from "./logColor";
+import { sampleColors, scaleSize } from "./sampling";
+import { getWhitening, trimOutliers } from "./whitening";
+
+// The noise floor of each channel's gradient: a part in log colour and a part in 8-bit levels.
+const MIN_DEVIATIONS = [0.002, 0.0015, 0.0015];
+const MIN_DEVIATIONS_LEVELS = [0.2, 0.35, 0.35];
+// However busy the surface, a large step in brightness remains an edge.
+const MAX_BRIGHTNESS_DEVIATION = 0.04;
+const MAX_GRAIN_TO_MEDIAN_RATIO = 4;
+const ISOTROPIC_GRAIN_TO_MEDIAN_RATIO = 0.4;
+const SHADING_WINDOW_PIXELS = 7;
+// Restores the share of a sharp edge that subtracting the shading removes.
+const SHARP_EDGE_GAIN = 1.5;
+
+const LOCAL_TEXTURE_SCALE = 1 / 4;
+const LOCAL_TEXTURE_RADIUS_CELLS = 3;
+const TYPICAL_TEXTURE_DEVIATIONS = 1.8;
+const MAX_TEXTURE_DIVISOR = 2.5;
+
+/** The 2 × 2 whitening over gradient directions, which discounts the direction of a grain. */
+function getGrainWhitening(xSamples, ySamples) {
+  const vectors = xSamples.map(([brightness], index) => [brightness, ySamples[index][0]]);
+  const lengths = vectors.map(([x, y]) => Math.hypot(x, y));
+  const median = getMedian(lengths);
+  const inliers = vectors.filter(
+    (_, index) => lengths[index] <= MAX_GRAIN_TO_MEDIAN_RATIO * median,
+  );
+  const floor = MIN_DEVIATIONS[0] + ISOTROPIC_GRAIN_TO_MEDIAN_RATIO * median;
+  const rows = getWhitening(inliers, [floor, floor]);
+  const scale = Math.sqrt(rows[0][0] * rows[1][1]);
+  return rows.map((row) => row.map((value) => value / scale));
+}
+
+function getColorWhitening(samples, levelStep) {
+  const floors = MIN_DEVIATIONS.map((floor, channel) =>
+    Math.hypot(floor, levelStep * MIN_DEVIATIONS_LEVELS[channel]),
+  );
+  const [[brightnessGain], ...chromaRows] = getWhitening(trimOutliers(samples, floors), floors);
+  return [[Math.max(brightnessGain, 1 / MAX_BRIGHTNESS_DEVIATION), 0, 0], ...chromaRows];
+}
+
+/** The squared length of a whitened `gradient`, with and without its slowly varying part. */
+function getEnergies(cv, gradient) {
+  const shading = cv.applyBoxBlur(gradient, SHADING_WINDOW_PIXELS);
+  const sharp = cv.addWeighted(gradient, SHARP_EDGE_GAIN, shading, -SHARP_EDGE_GAIN);
+  return { total: getSquaredNorm(cv, gradient), sharp: getSquaredNorm(cv, sharp) };
+}
+
+/**
+ * Returns `edge`, each pixel's gradient in standard deviations of the texture in `surfaceMask`,
+ * without the soft gradients of shadows and glare, and that texture's `colorWhitening`.
+ */
+export function getEdgeEvidence(cv, logImage, surfaceMask, levelStep) {
+  return cv.runInScope(() => {
+    const [xGradient, yGradient] = ["x", "y"].map((axis) => cv.getDerivative(logImage, axis));
+    const xSamples = sampleColors(cv, xGradient, surfaceMask);
+    const ySamples = sampleColors(cv, yGradient, surfaceMask);
+    const colorWhitening = getColorWhitening([...xSamples, ...ySamples], levelStep);
+
+    const [first, second] = getGrainWhitening(xSamples, ySamples).map(([xWeight, yWeight]) =>
+      cv.runInScope(() => {
+        const gradient = cv.addWeighted(xGradient, xWeight, yGradient, yWeight);
+        return getEnergies(cv, cv.transformChannels(gradient, colorWhitening));
+      }),
+    );
+    // The sharp energy alone has side lobes next to an edge, where the total is zero.
+    const energy = cv.getMinimum(
+      cv.addMatrices(first.total, second.total),
+      cv.addMatrices(first.sharp, second.sharp),
+    );
+    return { edge: cv.getSquareRoot(energy), colorWhitening };
+  });
+}
+
+/** Weakens `edge` where even the calmest nearby spot is busier than the measured surface. */
+export function discountLocalTexture(cv, edge) {
+  return cv.runInScope(() => {
+    const cells = cv.resizeMatrix(edge, scaleSize(edge, LOCAL_TEXTURE_SCALE), "area");
+    const calmest = cv.applyMorphology(cells, "erode", LOCAL_TEXTURE_RADIUS_CELLS, "square");
+    const ratio = cv.scaleValues(calmest, 1 / TYPICAL_TEXTURE_DEVIATIONS);
+    const divisor = cv.getMinimum(
+      cv.getMaximum(ratio, cv.createFilledMatrix(ratio, 1)),
+      cv.createFilledMatrix(ratio, MAX_TEXTURE_DIVISOR),
+    );
+    return cv.divideMatrices(edge, cv.resizeMatrix(divisor, edge, "linear"));
+  });
+}

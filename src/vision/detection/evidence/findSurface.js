@@ -1,0 +1,80 @@
+import maxBy from "lodash/maxBy";
+import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
+import { getShare } from "../statistics";
+import { getEdgeEvidence } from "./edgeEvidence";
+import { sampleColors, scaleSize } from "./sampling";
+
+// At this scale fine texture averages out, and a blurred edge becomes sharp.
+const COARSE_SCALE = 1 / 4;
+const MAX_COARSE_EDGE_DEVIATIONS = 4;
+const MAX_FINE_EDGE_DEVIATIONS = 7;
+const EDGE_MARGIN_PIXELS = 2;
+const MAX_PATCH_COUNT = 12;
+const MIN_PATCH_AREA_RATIO = 0.002;
+const FRAME_SHARE_EXPONENT = 3;
+// In log colour.
+const MAX_CHROMA_DIFFERENCE = 0.12;
+const MAX_BRIGHTNESS_DIFFERENCE = 0.8;
+
+function isSimilarColor(first, second) {
+  return (
+    Math.abs(first[0] - second[0]) < MAX_BRIGHTNESS_DIFFERENCE &&
+    Math.hypot(first[1] - second[1], first[2] - second[2]) < MAX_CHROMA_DIFFERENCE
+  );
+}
+
+function touchesFrame({ x, y, width, height }, image) {
+  return x === 0 || y === 0 || x + width === image.width || y + height === image.height;
+}
+
+/** The largest connected parts of `smoothMask` that touch the frame. */
+function findFramePatches(cv, image, smoothMask) {
+  const { labels, components } = cv.labelComponents(smoothMask);
+  const minArea = MIN_PATCH_AREA_RATIO * image.width * image.height;
+  return sortBy(components, "area")
+    .filter((component) => component.area > minArea && touchesFrame(component, image))
+    .slice(-MAX_PATCH_COUNT)
+    .map(({ label, area }) => {
+      const mask = cv.compareValues(labels, "==", label);
+      return { mask, area, color: cv.getChannelMeans(image, mask) };
+    });
+}
+
+/**
+ * Seams and magnets that span the frame divide the surface, so patches of similar colour count
+ * together. The surface is the large group that has the colour of most of the frame.
+ */
+function selectSurfacePatches(patches, frameColors) {
+  const isSimilarToAny = (color, group) =>
+    group.some((patch) => isSimilarColor(color, patch.color));
+  const growGroup = (group) => patches.filter(({ color }) => isSimilarToAny(color, group));
+  const mainPatch = maxBy(patches, (patch) => {
+    const frameShare = getShare(frameColors, (color) => isSimilarColor(color, patch.color));
+    return frameShare ** FRAME_SHARE_EXPONENT * sumBy(growGroup([patch]), "area");
+  });
+  // Growing twice follows a gradual change in the light.
+  return growGroup(growGroup([mainPatch]));
+}
+
+/** Returns a mask of pixels that are surely the surface, or `frameMask` when there are none. */
+export function findSurface(cv, { logImage, edge, frameMask, levelStep }) {
+  return cv.runInScope(() => {
+    const shrinkMatrix = (matrix) =>
+      cv.resizeMatrix(matrix, scaleSize(matrix, COARSE_SCALE), "area");
+    const image = shrinkMatrix(logImage);
+    const coarse = getEdgeEvidence(cv, image, shrinkMatrix(frameMask), levelStep);
+    const edgeMask = cv.getMaximum(
+      cv.compareValues(coarse.edge, ">", MAX_COARSE_EDGE_DEVIATIONS),
+      cv.compareValues(shrinkMatrix(edge), ">", MAX_FINE_EDGE_DEVIATIONS),
+    );
+    const smoothMask = cv.invertMask(cv.applyMorphology(edgeMask, "dilate", EDGE_MARGIN_PIXELS));
+    const patches = findFramePatches(cv, image, smoothMask);
+    if (patches.length === 0) return frameMask;
+
+    const surfaceMask = selectSurfacePatches(patches, sampleColors(cv, image, frameMask))
+      .map(({ mask }) => mask)
+      .reduce((union, mask) => cv.getMaximum(union, mask));
+    return cv.resizeMatrix(surfaceMask, logImage, "nearest");
+  });
+}

@@ -1,0 +1,16 @@
+const FLANK_PIXELS = 3;
+
+/**
+ * Returns the `edges` along `ray` and their `sharpnesses`: near 1 on the crest of a crisp edge,
+ * however faint, and near 0 on a shadow's slope or below `noiseDeviations`.
+ */
+export function readSharpness(readProfile, ray, { firstOffset, lastOffset, noiseDeviations }) {
+  const { edges } = readProfile(ray, firstOffset - FLANK_PIXELS, lastOffset + FLANK_PIXELS);
+  const sharpnesses = new Array(lastOffset - firstOffset + 1);
+  for (let index = 0; index < sharpnesses.length; index += 1) {
+    const edge = edges[index + FLANK_PIXELS];
+    const flank = (edges[index] + edges[index + 2 * FLANK_PIXELS]) / 2;
+    sharpnesses[index] = edge > flank ? (edge - flank) / (edge + noiseDeviations) : 0;
+  }
+  return { edges: edges.slice(FLANK_PIXELS, -FLANK_PIXELS), sharpnesses };
+}

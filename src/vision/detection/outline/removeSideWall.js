@@ -1,0 +1,49 @@
+import { findSideWall, getFacingCosine } from "./findSideWall";
+import { createRays, snapRing } from "./snapRing";
+
+const RAY_LAYOUT = { spacingPixels: 4, maxRayCount: 320, smoothingCount: 0 };
+const REACH = { ratio: 1.2, marginPixels: 2 };
+
+// Scores are in units where a steep rise in brightness toward the face is worth 1.
+const HALF_SCORE_SLOPE = 0.15;
+const HALF_SCORE_EDGE_DEVIATIONS = 20;
+const EDGE_WEIGHT = 0.2;
+const EXPECTED_DEPTH_WEIGHT = 0.3;
+const OUT_OF_REACH_SCORE = -1;
+const STEP_PENALTY = 0.06;
+
+function getReach(depth) {
+  return Math.ceil(REACH.ratio * depth + REACH.marginPixels);
+}
+
+/** Scores the depths from `maxReach` to 0 as the edge of the face. */
+function scoreDepths(ray, expectedDepth, maxReach, readProfile) {
+  const scores = new Array(maxReach + 1).fill(OUT_OF_REACH_SCORE);
+  scores[maxReach] = 0;
+  if (expectedDepth < 1) return scores;
+
+  const reach = getReach(expectedDepth);
+  const { slopes, edges } = readProfile(ray, -reach, 0);
+  slopes.forEach((slope, index) => {
+    const depth = reach - index;
+    const depthError = Math.abs(depth - expectedDepth) / (expectedDepth + REACH.marginPixels);
+    scores[maxReach - depth] =
+      (slope > 0 ? slope / (slope + HALF_SCORE_SLOPE) : 0) +
+      (EDGE_WEIGHT * edges[index]) / (edges[index] + HALF_SCORE_EDGE_DEVIATIONS) +
+      EXPECTED_DEPTH_WEIGHT * (1 - depthError);
+  });
+  return scores;
+}
+
+/** Moves a `silhouette` onto the magnet's face, where a side wall is in view. */
+export function removeSideWall(silhouette, readProfile) {
+  const rays = createRays(silhouette, RAY_LAYOUT);
+  const wall = findSideWall(rays, readProfile);
+  if (!wall) return silhouette;
+
+  const maxReach = getReach(wall.width);
+  const scoreRows = rays.map((ray) =>
+    scoreDepths(ray, wall.width * getFacingCosine(ray, wall.direction), maxReach, readProfile),
+  );
+  return snapRing(rays, scoreRows, -maxReach, STEP_PENALTY);
+}

@@ -1,0 +1,57 @@
+const MIN_AREA_RATIO = 0.0012;
+const FRAME_CORNER_PIXELS = 16;
+
+// Minimum values of a region's measures.
+const ANY_MAGNET = { support: 0.6, compactness: 0.1, content: 4 };
+const DETAILED_MAGNET = { content: 10 };
+const PLAIN_MAGNET = { support: 0.85, compactness: 0.6 };
+const MAGNET_ON_FRAME = { support: 0.85, compactness: 0.35, isolation: 0.7 };
+const MINOR_MAGNET = { support: 0.9, compactness: 0.3, solidity: 0.7, isolation: 0.85 };
+const MAX_FRAME_SHARE = 0.35;
+
+const MINOR_TO_PHOTO_AREA_RATIO = 0.004;
+const MINOR_TO_LARGEST_AREA_RATIO = 0.15;
+const MIN_TO_LARGEST_AREA_RATIO = 0.02;
+
+function meetsMinimums(region, minimums) {
+  return Object.keys(minimums).every((measure) => region[measure] >= minimums[measure]);
+}
+
+function coversFrameCorner({ ring }, { width, height }) {
+  return ring.some(
+    ({ x, y }) => Math.min(x, width - x) + Math.min(y, height - y) < FRAME_CORNER_PIXELS,
+  );
+}
+
+/** Tells a magnet that the frame cuts from a handle, a door edge or the floor beyond a table. */
+function isPlausibleOnFrame(region, size) {
+  return (
+    region.frameShare < MAX_FRAME_SHARE &&
+    meetsMinimums(region, MAGNET_ON_FRAME) &&
+    !coversFrameCorner(region, size)
+  );
+}
+
+export function isPlausibleMagnet(region, size) {
+  return (
+    region.area > MIN_AREA_RATIO * size.width * size.height &&
+    meetsMinimums(region, ANY_MAGNET) &&
+    (meetsMinimums(region, DETAILED_MAGNET) || meetsMinimums(region, PLAIN_MAGNET)) &&
+    (region.frameShare === 0 || isPlausibleOnFrame(region, size))
+  );
+}
+
+/** Holds the regions that are small, in the photo or beside the others, to a higher standard. */
+export function removeClutter(regions, { width, height }) {
+  const largestArea = Math.max(...regions.map(({ area }) => area));
+  const minorArea = Math.max(
+    MINOR_TO_LARGEST_AREA_RATIO * largestArea,
+    MINOR_TO_PHOTO_AREA_RATIO * width * height,
+  );
+  return regions
+    .filter(({ area }) => area > MIN_TO_LARGEST_AREA_RATIO * largestArea)
+    .filter(
+      (region) =>
+        region.area > minorArea || (region.frameShare === 0 && meetsMinimums(region, MINOR_MAGNET)),
+    );
+}
