@@ -1,6 +1,6 @@
 import { openApp, tapControl } from "../support/app";
 import { inspectScreen } from "../support/inspectScreen";
-import { getField, getTiles, waitForSheetClosed } from "../support/library";
+import { captureFridgeDoor, getField, getTiles, waitForSheetClosed } from "../support/library";
 import { expect, test } from "../support/test";
 
 const LONG_NAME = "The hand-painted ceramic lemon from the little shop beside the cathedral steps";
@@ -9,9 +9,18 @@ const LONG_STORY = "We missed the last ferry and walked back along the cliff in 
   9,
 );
 
-test("Empty library", async ({ page }) => {
+test("A first batch of magnets", async ({ page }) => {
   await openApp(page, { magnets: 0 });
   await inspectScreen(page, "library-empty");
+  await captureFridgeDoor(page);
+  await inspectScreen(page, "magnet-edit-batch");
+  await getField(page, "Place").fill("Lisbon");
+  await tapControl(page, "Today");
+  await tapControl(page, /^Use this place/, "checkbox");
+  await tapControl(page, "Save and next");
+  await inspectScreen(page, "magnet-edit-batch-next");
+  await tapControl(page, "Done");
+  await inspectScreen(page, "library-new-batch");
 });
 
 test("Library", async ({ page }) => {
@@ -75,7 +84,7 @@ test("Magnet details", async ({ page }) => {
   await tapControl(page, "Save");
   await inspectScreen(page, "magnet-detail-blank");
 
-  await tapControl(page, "Add the story");
+  await tapControl(page, /^Add the story/);
   await getField(page, "Story").fill(LONG_STORY);
   await getField(page, "Name").fill(LONG_NAME);
   await getField(page, "Place").fill(LONG_PLACE);
