@@ -99,6 +99,23 @@ test("a long press starts a selection with that magnet", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "1 selected" })).toBeVisible();
 });
 
+test("Japanese composition continues past the name's length limit", async ({ page }) => {
+  const prefix = "a".repeat(78);
+  await openApp(page, { magnets: 1 });
+  await getTiles(page).tap();
+  await tapControl(page, "Edit");
+  await getField(page, "Name").fill(prefix);
+
+  const session = await page.context().newCDPSession(page);
+  for (const text of ["と", "とうき", "とうきょう"]) {
+    const caret = { selectionStart: text.length, selectionEnd: text.length };
+    await session.send("Input.imeSetComposition", { text, ...caret });
+  }
+  await session.send("Input.insertText", { text: "東京" });
+
+  await expect(getField(page, "Name")).toHaveValue(`${prefix}東京`);
+});
+
 for (const timezoneId of ["Pacific/Kiritimati", "Pacific/Pago_Pago"]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });

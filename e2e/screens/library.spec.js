@@ -18,6 +18,7 @@ test("A first batch of magnets", async ({ page }) => {
   await tapControl(page, "Today");
   await tapControl(page, /^Use this place/, "checkbox");
   await tapControl(page, "Save and next");
+  await page.getByRole("heading", { name: "Magnet 2 of 12" }).waitFor();
   await inspectScreen(page, "magnet-edit-batch-next");
   await tapControl(page, "Done");
   await inspectScreen(page, "library-new-batch");
@@ -82,6 +83,7 @@ test("Magnet details", async ({ page }) => {
   await getField(page, "Name").fill("Lemons");
   await getField(page, "Price").fill("");
   await tapControl(page, "Save");
+  await page.getByRole("heading", { name: "Lemons" }).waitFor();
   await inspectScreen(page, "magnet-detail-blank");
 
   await tapControl(page, /^Add the story/);
@@ -91,6 +93,7 @@ test("Magnet details", async ({ page }) => {
   await getField(page, "Price").fill("999,999,999.99");
   await tapControl(page, "Today");
   await tapControl(page, "Save");
+  await page.getByRole("heading", { name: LONG_NAME }).waitFor();
   await inspectScreen(page, "magnet-detail-long-text");
   await tapControl(page, "Back");
   await tapControl(page, "By place", "radio");

@@ -56,7 +56,10 @@ export function filterGroups(groups, predicate) {
   );
 }
 
-/** Flattens `groups` for a virtualised list: a header item, then rows of `columnCount` magnets. */
+/**
+ * Flattens `groups` for a virtualised list: a "header" item, then a "row" for each `columnCount`
+ * magnets. The row of a group that has one magnet has the type "single".
+ */
 export function buildGridItems(groups, columnCount) {
   const items = [];
   for (const group of groups) {
@@ -64,7 +67,12 @@ export function buildGridItems(groups, columnCount) {
     for (let index = 0; index < group.magnets.length; index += columnCount) {
       const magnets = group.magnets.slice(index, index + columnCount);
       const isLastRow = index + columnCount >= group.magnets.length;
-      items.push({ type: "row", key: magnets[0].id, magnets, isLastRow });
+      items.push({
+        type: group.magnets.length === 1 ? "single" : "row",
+        key: magnets[0].id,
+        magnets,
+        isLastRow,
+      });
     }
   }
   return items;

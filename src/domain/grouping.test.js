@@ -69,6 +69,12 @@ test("buildGridItems puts a header over rows of columnCount magnets", () => {
   ]);
 });
 
+test("buildGridItems gives a group of one magnet a single row", () => {
+  const items = buildGridItems(createIndex([{}]).all, 3);
+
+  expect(items.map(({ type }) => type)).toEqual(["header", "single"]);
+});
+
 test("every grouping puts each magnet in the grid exactly once", () => {
   const anyFields = fc.record({
     place: fc.constantFrom(null, "Rome", "rome ", "Kyoto", "__proto__", "\u200b"),
@@ -80,7 +86,7 @@ test("every grouping puts each magnet in the grid exactly once", () => {
     fc.integer({ min: 2, max: 6 }),
     (fieldSets, grouping, columnCount) => {
       const items = buildGridItems(createIndex(fieldSets)[grouping], columnCount);
-      const ids = items.filter(({ type }) => type === "row").flatMap(getIds);
+      const ids = items.filter(({ type }) => type !== "header").flatMap(getIds);
       expect(ids.sort((first, second) => first - second)).toEqual([...fieldSets.keys()]);
     },
   );

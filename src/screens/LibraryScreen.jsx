@@ -42,7 +42,7 @@ export function LibraryScreen({ navigation }) {
         <>
           <LibraryControls results={results} />
           <LibraryResults results={results} selection={selection} />
-          {!selection.isSelecting && (
+          {!selection.isSelecting && results.resultCount > 0 && (
             <AddButton label={t("library.addMagnets")} onPress={startCapture} />
           )}
         </>

@@ -66,7 +66,7 @@ test("By place gives magnets without a place their own group", async () => {
 test("a search shows its matches and their count", async () => {
   await openLibrary();
 
-  await enterText("Search name, place or story", "KYOTO");
+  await enterText("Name, place or story", "KYOTO");
 
   await waitForTiles(["Cat"]);
   expect(screen.getByText("1 result")).toBeOnTheScreen();
@@ -74,7 +74,7 @@ test("a search shows its matches and their count", async () => {
 
 test("Show all magnets leaves a search that has no matches", async () => {
   await openLibrary();
-  await enterText("Search name, place or story", "atlantis");
+  await enterText("Name, place or story", "atlantis");
 
   await pressControl("Show all magnets");
 
@@ -179,7 +179,7 @@ describe("a selection", () => {
 
   test("takes only the shown magnets from Select all", async () => {
     await openLibrary();
-    await enterText("Search name, place or story", "rome");
+    await enterText("Name, place or story", "rome");
     await selectMagnets();
 
     await pressControl("Select all");

@@ -78,6 +78,15 @@ describe("one magnet", () => {
     expect(await saveForm()).toMatchObject({ purchaseDate: "1987-12-31" });
   });
 
+  test("a date in the future gets a message", async () => {
+    await openForm();
+
+    await pickDate("Date", new Date(2999, 0, 1));
+    await pressControl("Save");
+
+    expect(await screen.findByText("The date can’t be in the future.")).toBeOnTheScreen();
+  });
+
   test("a date can be cleared", async () => {
     const { saveForm } = await openForm({ purchaseDate: "2023-05-12" });
 

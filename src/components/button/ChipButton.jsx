@@ -4,17 +4,15 @@ import { AppText } from "@/components/common/AppText";
 import { COMPACT_FONT_SCALE, RADII, SPACING, TOUCH_TARGET_SIZE } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
 import { AppPressable } from "./AppPressable";
+import { getToggleStyle } from "./getToggleStyle";
 
 export function ChipButton({ label, icon, trailingIcon, isActive, ...pressableProps }) {
   const { colors } = useAppTheme();
   const contentColor = isActive ? "primary" : "onSurface";
-  const stateStyle = isActive
-    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
     <AppPressable style={styles.target} {...pressableProps}>
-      <View style={[styles.chip, stateStyle]}>
+      <View style={[styles.chip, getToggleStyle(colors, isActive)]}>
         {icon && <AppIcon name={icon} size="small" color={contentColor} />}
         <AppText
           variant="label"

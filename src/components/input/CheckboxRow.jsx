@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { AppPressable } from "@/components/button/AppPressable";
+import { getToggleStyle } from "@/components/button/getToggleStyle";
 import { AppText } from "@/components/common/AppText";
 import { CheckMark } from "@/components/common/CheckMark";
 import { RADII, SPACING } from "@/constants/theme";
@@ -8,13 +9,12 @@ import { useAppTheme } from "@/contexts/AppThemeContext";
 /** A full-width checkbox on a surface. */
 export function CheckboxRow({ label, isChecked, onChange }) {
   const { colors } = useAppTheme();
-  const backgroundColor = isChecked ? colors.primaryContainer : colors.background;
 
   return (
     <AppPressable
       role="checkbox"
       aria-checked={isChecked}
-      style={[styles.row, { backgroundColor }]}
+      style={[styles.row, getToggleStyle(colors, isChecked)]}
       onPress={() => onChange(!isChecked)}
     >
       <CheckMark isChecked={isChecked} />
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADII.control,
+    borderWidth: 1,
   },
   label: { flex: 1 },
 });

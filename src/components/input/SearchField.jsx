@@ -5,8 +5,7 @@ import { COMPACT_FONT_SCALE, RADII, SPACING, TOUCH_TARGET_SIZE } from "@/constan
 import { useAppTheme } from "@/contexts/AppThemeContext";
 import { useTranslation } from "@/hooks/useTranslation";
 
-/** Inside a sheet, pass `BottomSheetTextInput` as `Input`, so that the sheet avoids the keyboard. */
-export function SearchField({ placeholder, value, onChangeText, Input = TextInput, style }) {
+export function SearchField({ placeholder, value, onChangeText, style }) {
   const { t } = useTranslation();
   const { colors, typography } = useAppTheme();
   // A line height would move the text off centre in an iOS input.
@@ -16,7 +15,7 @@ export function SearchField({ placeholder, value, onChangeText, Input = TextInpu
   return (
     <View style={[styles.field, surfaceStyle, style]}>
       <AppIcon name="magnify" color="onSurfaceVariant" />
-      <Input
+      <TextInput
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

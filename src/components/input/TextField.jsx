@@ -5,7 +5,7 @@ import { SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
 
 /** An outlined input, over its `errorMessage` and `counter`. Other props go to Paper. */
-export function TextField({ label, errorMessage, counter, style, inputStyle, ...inputProps }) {
+export function TextField({ label, errorMessage, counter, style, ...inputProps }) {
   const { colors } = useAppTheme();
 
   return (
@@ -15,7 +15,7 @@ export function TextField({ label, errorMessage, counter, style, inputStyle, ...
         label={label}
         aria-label={label}
         error={Boolean(errorMessage)}
-        style={[{ backgroundColor: colors.surface }, inputStyle]}
+        style={{ backgroundColor: colors.surface }}
         {...inputProps}
       />
       <View style={styles.notes}>

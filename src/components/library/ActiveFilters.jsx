@@ -6,6 +6,7 @@ import { ChipRow } from "@/components/input/ChipRow";
 import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { hasPriceRange } from "@/domain/filters";
 import { formatMoney } from "@/domain/price";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/hooks/useTranslation";
 
 function formatPriceRange({ minPrice, maxPrice, currency }, { t, language }) {
@@ -36,17 +37,18 @@ function listChips(filters, translator) {
 export function ActiveFilters({ filters, resultCount, onChange }) {
   const translator = useTranslation();
   const { t } = translator;
+  const countText = t("library.resultCount", { count: resultCount });
+  useAnnouncement(countText);
 
   return (
     <ChipRow>
       <AppText
-        aria-live="polite"
         variant="label"
         color="onSurfaceVariant"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.resultCount}
       >
-        {t("library.resultCount", { count: resultCount })}
+        {countText}
       </AppText>
       {listChips(filters, translator).map(({ label, changes }, index) => (
         <ChipButton

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  title: { flex: 1, marginRight: SPACING.sm, paddingVertical: SPACING.sm },
+  title: { flex: 1, minWidth: 0, marginRight: SPACING.sm, marginVertical: SPACING.sm },
   checkbox: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { getToggleStyle } from "@/components/button/getToggleStyle";
 import { IconButton } from "@/components/button/IconButton";
 import { SearchField } from "@/components/input/SearchField";
 import { SegmentedControl } from "@/components/input/SegmentedControl";
@@ -15,9 +16,6 @@ function FilterButton({ count, onPress }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isActive = count > 0;
-  const stateStyle = isActive
-    ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
-    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
     <IconButton
@@ -25,7 +23,7 @@ function FilterButton({ count, onPress }) {
       size="medium"
       color={isActive ? "primary" : "onSurfaceVariant"}
       label={isActive ? t("filters.titleWithCount", { count }) : t("filters.title")}
-      style={[styles.filterButton, stateStyle]}
+      style={[styles.filterButton, getToggleStyle(colors, isActive)]}
       onPress={onPress}
     />
   );

@@ -69,6 +69,7 @@ export const MagnetGrid = memo(function MagnetGrid({ groups, criteria, selection
             magnet={magnet}
             caption={getCaption(magnet)}
             width={tileWidth}
+            isWide={item.type === "single"}
             isSelectable={isSelecting}
             isSelected={isSelecting && selectedIds.has(magnet.id)}
             onPress={handlePress}

@@ -10,10 +10,9 @@ import { SearchField } from "@/components/input/SearchField";
 import { SheetModal } from "@/components/sheet/SheetModal";
 import { COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
-import { listUsedCurrencies, searchCurrencies } from "@/domain/currencies";
+import { searchCurrencies } from "@/domain/currencies";
+import { usePreferredCurrencies } from "@/hooks/magnet/usePreferredCurrencies";
 import { useTranslation } from "@/hooks/useTranslation";
-import { useCollectionStore } from "@/stores/collectionStore";
-import { useSettingsStore } from "@/stores/settingsStore";
 
 const CODE_BADGE_WIDTH = 56;
 
@@ -44,18 +43,13 @@ function CurrencyList({ value, onSelect }) {
   const { t, language } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const magnets = useCollectionStore((collection) => collection.magnets);
-  const lastCurrency = useSettingsStore((settings) => settings.lastCurrency);
   const [query, setQuery] = useState("");
+  const preferredCodes = usePreferredCurrencies();
   // The order is fixed at opening, so that rows do not jump while the sheet closes.
-  const [preferredCodes] = useState(() => [
-    value,
-    lastCurrency,
-    ...listUsedCurrencies(magnets.values()),
-  ]);
+  const [leadingCodes] = useState([value, ...preferredCodes]);
   const currencies = useMemo(
-    () => searchCurrencies(query, language, preferredCodes),
-    [query, language, preferredCodes],
+    () => searchCurrencies(query, language, leadingCodes),
+    [query, language, leadingCodes],
   );
 
   return (

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   details: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.md },
   facts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.xs },
   fact: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
-  factText: { flexShrink: 1 },
+  factText: { flexShrink: 1, minWidth: 0 },
   prompts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   divider: { marginHorizontal: SPACING.lg },
   actions: { flexDirection: "row", padding: SPACING.xs },

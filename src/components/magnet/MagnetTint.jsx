@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { getThumbnailName } from "@/domain/assetNames";
 import { useCollectionStore } from "@/stores/collectionStore";
 
-const BLUR_RADIUS = 60;
+const BLUR_RADIUS = 36;
 
 /** Fills its parent with a faint blur of the magnet's own colours. */
 export function MagnetTint({ magnet: { cutoutPath } }) {

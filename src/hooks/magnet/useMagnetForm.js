@@ -7,11 +7,13 @@ import { createMagnetFormSchema, getBatchDetails, getChangedDetails } from "@/do
 import { formatPriceInput } from "@/domain/price";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useDeviceRegion } from "@/hooks/useDeviceRegion";
+import { usePreferredCurrencies } from "./usePreferredCurrencies";
 
 /** Edits `storedMagnet`, one of the batch `batchIds`. `saveMagnet(onSaved)` validates and stores. */
 export function useMagnetForm(storedMagnet, batchIds) {
   const { magnets, settings } = useServices();
-  const { locale, currencyCode } = useDeviceRegion();
+  const { locale } = useDeviceRegion();
+  const [preferredCurrency = null] = usePreferredCurrencies();
   // The form keeps the values that it opened with, whatever sync delivers meanwhile.
   const [magnet] = useState(storedMagnet);
   const schema = useMemo(
@@ -26,7 +28,7 @@ export function useMagnetForm(storedMagnet, batchIds) {
       place: magnet.place ?? "",
       purchaseDate: magnet.purchaseDate,
       price: formatPriceInput(magnet.price, locale),
-      currency: magnet.currency ?? settings.getSettings().lastCurrency ?? currencyCode,
+      currency: magnet.currency ?? preferredCurrency,
       story: magnet.story,
       appliesToBatch: false,
     },
