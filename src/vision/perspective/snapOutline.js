@@ -19,7 +19,7 @@ const MIN_TOLERANCE_RATIO = 0.0025;
 const MAX_DEFECT_RATIO = 0.05;
 
 const MAX_ELLIPSE_ERROR = 0.02;
-const ELLIPSE_REFIT_COUNT = 3;
+const ELLIPSE_REFIT_COUNT = 6;
 const OUTLIER_LIMIT_IN_MEDIANS = 4;
 
 function getSize(outline) {
