@@ -21,6 +21,8 @@ const FRAME_MARGIN_PX = 2;
 // Fractions of the outline's size, the square root of its area.
 const CORNER_MARGIN_RATIO = 0.02;
 const MAX_ROUGHNESS_RATIO = 0.022;
+const MAX_STRAIGHT_ROUGHNESS_RATIO = 0.008;
+const MAX_FLAWED_ROUGHNESS_RATIO = 0.032;
 
 // A rounded corner of radius r lies (√2 − 1) r from the intersection of its two sides.
 const RADIUS_PER_CORNER_GAP = 1 / (Math.SQRT2 - 1);
@@ -77,6 +79,13 @@ function trimRoundedCorners(arcs, corners, size) {
   });
 }
 
+/** All four sides may be slightly wavy, or one may have a flaw if the others are straight. */
+function hasEvenSides(sides, size) {
+  const [secondLargest, largest] = sortBy(sides.map(({ roughness }) => roughness / size)).slice(2);
+  const hasThreeStraightSides = secondLargest < MAX_STRAIGHT_ROUGHNESS_RATIO;
+  return largest < (hasThreeStraightSides ? MAX_FLAWED_ROUGHNESS_RATIO : MAX_ROUGHNESS_RATIO);
+}
+
 /**
  * One uneven side may be a flaw in the outline. Two mean a sculpted shape, whose straight sides
  * need not be at right angles either.
@@ -108,7 +117,7 @@ export function fitQuad(outline, photoSize) {
   const quad = initialQuad && fitSides(trimRoundedCorners(arcs, initialQuad.corners, size));
   const explainsOutline =
     quad !== null &&
-    quad.sides.every(({ roughness }) => roughness < MAX_ROUGHNESS_RATIO * size) &&
+    hasEvenSides(quad.sides, size) &&
     Math.abs(area / getPolygonArea(quad.corners) - 1) < MAX_AREA_MISMATCH;
   return explainsOutline ? { ...quad, sides: shareAngleError(quad.sides) } : null;
 }

@@ -28,7 +28,11 @@ test.each(["rectangle", "roundedRectangle"])("the corners of a noisy %s are sub-
 
 test("a bump on one side does not move the corners", () => {
   const corners = getRectangleCorners({ x: 100, y: 100, width: 400, height: 300 });
-  const outline = [corners[0], ...createPoints(150, 100, 170, 88, 200, 100), ...corners.slice(1)];
+  const outline = [
+    corners[0],
+    ...createPoints(150, 100, 155, 88, 265, 88, 270, 100),
+    ...corners.slice(1),
+  ];
 
   expect(getCornerError(outline, corners)).toBeLessThan(0.2);
 });

@@ -6,13 +6,17 @@ import sortBy from "lodash/sortBy";
 import zipWith from "lodash/zipWith";
 import { createArc, createCircle, fitEllipse } from "@/utils/geometry/ellipse";
 import { invertHomography, transformPoint, transformPoints } from "@/utils/geometry/homography";
-import { addPoints, getDistance, scalePoint } from "@/utils/geometry/point";
+import { addPoints, getDistance, rotatePoint, scalePoint } from "@/utils/geometry/point";
 import { getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
 
 const SAMPLE_COUNT = 120;
 const MIN_INLIER_SHARE = 0.75;
 const MIN_TOLERANCE_PX = 1;
+
+// A long arc that is off the shape, such as a bowed side, is part of the design.
+const ARC_SAMPLE_COUNT = SAMPLE_COUNT / 6;
+const MIN_ARC_INLIER_SHARE = 0.25;
 
 // Fractions of the outline's size, the square root of its area.
 const MIN_TOLERANCE_RATIO = 0.0025;
@@ -32,9 +36,14 @@ export function getSnapTolerance(outline) {
 }
 
 function hasOnlySmallDefects(distances, size, tolerance) {
-  const inlierCount = distances.filter((distance) => distance < tolerance * size).length;
+  const inliers = distances.map((distance) => Number(distance < tolerance * size));
+  const wrappedInliers = [...inliers, ...inliers];
+  const arcShares = inliers.map((_, start) =>
+    mean(wrappedInliers.slice(start, start + ARC_SAMPLE_COUNT)),
+  );
   return (
-    inlierCount >= MIN_INLIER_SHARE * distances.length &&
+    mean(inliers) >= MIN_INLIER_SHARE &&
+    Math.min(...arcShares) >= MIN_ARC_INLIER_SHARE &&
     Math.max(...distances) < MAX_DEFECT_RATIO * size
   );
 }
@@ -45,10 +54,20 @@ function getCornerRadius(outline, corner) {
   return Math.min(...distances) / (2 - Math.SQRT2);
 }
 
-function getDistanceToRoundedRectangle(point, centerBounds, radius) {
-  const { x, y, width, height } = centerBounds;
-  const excessX = Math.abs(point.x - x - width / 2) - width / 2;
-  const excessY = Math.abs(point.y - y - height / 2) - height / 2;
+/** A corner may be rounder than the typical one, but a sharper one is a bump in the outline. */
+function getCornerRadii(outline, bounds) {
+  const radii = getRectangleCorners(bounds).map((corner) => getCornerRadius(outline, corner));
+  const maxRadius = Math.min(bounds.width, bounds.height) / 2;
+  return radii.map((radius) => Math.min(Math.max(radius, sortBy(radii)[1]), maxRadius));
+}
+
+function getDistanceToRoundedRectangle(point, { x, y, width, height }, radii) {
+  const offsetX = point.x - x - width / 2;
+  const offsetY = point.y - y - height / 2;
+  const [leftRadius, rightRadius] = offsetY < 0 ? [radii[0], radii[1]] : [radii[3], radii[2]];
+  const radius = offsetX < 0 ? leftRadius : rightRadius;
+  const excessX = Math.abs(offsetX) - width / 2 + radius;
+  const excessY = Math.abs(offsetY) - height / 2 + radius;
   const isAtCorner = excessX > 0 && excessY > 0;
   return Math.abs(
     (isAtCorner ? Math.hypot(excessX, excessY) : Math.max(excessX, excessY)) - radius,
@@ -57,23 +76,18 @@ function getDistanceToRoundedRectangle(point, centerBounds, radius) {
 
 /** `outline` is a level front view, and `bounds` its four fitted sides. */
 export function snapToRoundedRectangle(outline, bounds, tolerance) {
-  const radii = getRectangleCorners(bounds).map((corner) => getCornerRadius(outline, corner));
-  const radius = Math.min(mean(sortBy(radii).slice(1, 3)), bounds.width / 2, bounds.height / 2);
-  const centerBounds = {
-    x: bounds.x + radius,
-    y: bounds.y + radius,
-    width: bounds.width - 2 * radius,
-    height: bounds.height - 2 * radius,
-  };
+  const radii = getCornerRadii(outline, bounds);
   const distances = resamplePolygon(outline, SAMPLE_COUNT).map((point) =>
-    getDistanceToRoundedRectangle(point, centerBounds, radius),
+    getDistanceToRoundedRectangle(point, bounds, radii),
   );
   if (!hasOnlySmallDefects(distances, getSize(outline), tolerance)) {
     return outline;
   }
-  return getRectangleCorners(centerBounds).flatMap((center, index) => {
-    const startAngle = Math.PI + (index * Math.PI) / 2;
-    return createArc(radius, startAngle, Math.PI / 2).map((point) => addPoints(center, point));
+  return getRectangleCorners(bounds).flatMap((corner, index) => {
+    const angle = (index * Math.PI) / 2;
+    const radius = radii[index];
+    const center = addPoints(corner, rotatePoint({ x: radius, y: radius }, angle));
+    return createArc(radius, angle + Math.PI, Math.PI / 2).map((point) => addPoints(center, point));
   });
 }
 

@@ -27,6 +27,12 @@ test.each([
   expect(snapToRoundedRectangle(outline, BOUNDS, getSnapTolerance(outline))).toBe(outline);
 });
 
+test("a pointed side of a rectangle is kept", () => {
+  const outline = createPoints(0, 0, 400, 0, 412, 150, 400, 300, 0, 300);
+
+  expect(snapToRoundedRectangle(outline, BOUNDS, getSnapTolerance(outline))).toBe(outline);
+});
+
 test("a shallow dent in an ellipse is filled", () => {
   const outline = createEllipse(400, 300, (angle) => (angle < 0.3 ? 0.95 : 1));
 
