@@ -112,7 +112,7 @@ test("Re-crop", async ({ page }) => {
   const [{ name, originalPath }] = await queryRows(page, "SELECT * FROM magnets");
   await tapControl(page, new RegExp(name));
   await tapControl(page, "Re-crop");
-  await expect(page.getByRole("button", { name: /^Adjust/ })).toBeEnabled();
+  await expect(page.getByRole("button", { name: /^Adjust/ })).toHaveAttribute("aria-busy", "false");
   await inspectScreen(page, "recrop");
 
   await tapControl(page, "Back");

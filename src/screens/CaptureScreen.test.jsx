@@ -40,5 +40,7 @@ test("a photo left pending by a destroyed activity opens in Review at launch", a
 
   await renderOnboardedApp(services);
 
-  expect(await screen.findByText("2 magnets found")).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Adjust magnet 2", busy: false }),
+  ).toBeOnTheScreen();
 });

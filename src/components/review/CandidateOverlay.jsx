@@ -41,8 +41,16 @@ function SelectionScrim({ candidates, frame }) {
 }
 
 function CandidateCheckMark({ candidate, frame }) {
+  const { colors } = useAppTheme();
   const { x, y } = getCheckboxCenter(candidate, frame);
-  return <CheckMark isChecked={candidate.isSelected} style={[styles.mark, { left: x, top: y }]} />;
+  const backgroundColor = candidate.isSelected ? colors.primary : colors.scrim;
+
+  return (
+    <CheckMark
+      isChecked={candidate.isSelected}
+      style={[styles.mark, { left: x, top: y, backgroundColor, borderColor: colors.onMedia }]}
+    />
+  );
 }
 
 /** The outlines and checkboxes on the photo. A screen reader uses the cards' checkboxes instead. */

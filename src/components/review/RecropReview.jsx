@@ -55,6 +55,7 @@ export function RecropReview({ magnetId }) {
             subtitle={
               candidate.renderError ? translateError(candidate.renderError) : t("recrop.hint")
             }
+            aria-busy={!candidate.cutout && !candidate.renderError}
             disabled={!isLoaded}
             onPress={() => adjustCandidate(candidate)}
           />

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 const COMPACT_HEIGHT = 700;
 
 /** Whether the phone is so short that controls must shrink to leave room for the photo. */
 export function useIsCompactHeight() {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
+  return useSafeAreaFrame().height < COMPACT_HEIGHT;
 }
