@@ -22,7 +22,7 @@ const FRAME_MARGIN_PX = 2;
 const CORNER_MARGIN_RATIO = 0.02;
 const MAX_ROUGHNESS_RATIO = 0.022;
 const MAX_STRAIGHT_ROUGHNESS_RATIO = 0.008;
-const MAX_FLAWED_ROUGHNESS_RATIO = 0.032;
+const MAX_FLAWED_ROUGHNESS_RATIO = 0.045;
 
 // A rounded corner of radius r lies (√2 − 1) r from the intersection of its two sides.
 const RADIUS_PER_CORNER_GAP = 1 / (Math.SQRT2 - 1);

@@ -1,7 +1,10 @@
 import * as fc from "fast-check";
-import { getDistance } from "@/utils/geometry/point";
+import { createArc } from "@/utils/geometry/ellipse";
+import { createSquareToQuad, transformPoints } from "@/utils/geometry/homography";
+import { addPoints, getDistance } from "@/utils/geometry/point";
 import { getSignedArea } from "@/utils/geometry/polygon";
 import { anyView } from "../../../test/vision/anyView";
+import { createPoints } from "../../../test/vision/createPoints";
 import { getDistortion } from "../../../test/vision/getDistortion";
 import { projectMagnets } from "../../../test/vision/projectMagnets";
 import { estimatePlanePose } from "./estimatePlanePose";
@@ -141,4 +144,26 @@ test.each(["oval", "trapezoid"])("the %s beside a rectangle is levelled too", as
   const { frames } = await correctScene({ magnets, tiltDegrees: 20 });
 
   expect(frames[1].aspectRatio).toBeCloseTo(1.5, 1);
+});
+
+test("an arch, with its three straight sides, is never made worse", async () => {
+  const top = createArc(0.5, Math.PI, Math.PI).map((point) => addPoints(point, { x: 0.5, y: 0.5 }));
+  const arch = [...top, ...createPoints(1, 1.4, 0, 1.4)];
+  const property = fc.asyncProperty(anyView, async (view) => {
+    const { magnets, ...photo } = projectMagnets({
+      ...view,
+      magnets: [{ widthMm: 50, heightMm: 70 }],
+    });
+    const unitArch = arch.map(({ x, y }) => ({ x, y: y / 1.4 }));
+    const outline = transformPoints(createSquareToQuad(magnets[0].corners), unitArch);
+    const shape = { outline, frontalRings: [arch], quad: fitQuad(outline, photo) };
+
+    const pose = await estimatePlanePose([shape], photo, async () => {});
+
+    const [after, before] = [pose, null].map((usedPose) =>
+      getDistortion(shape, frameMagnet(shape, usedPose, photo)),
+    );
+    expect(after).toBeLessThan(before + 0.02);
+  });
+  await fc.assert(property, { seed: 3, numRuns: 15 });
 });
