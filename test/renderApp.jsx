@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { NativeDatePicker } from "@/adapters/datePicker/NativeDatePicker";
 import { App } from "@/App";
 import { hideSnackbarMessage } from "@/stores/snackbarStore";
@@ -21,7 +21,8 @@ export async function pressControl(name, role = "button") {
 }
 
 export async function openTab(name) {
-  await userEvent.press(await screen.findByLabelText(name));
+  // On a busy machine, `userEvent.press` can last long enough to count as a long press.
+  fireEvent.press(await screen.findByLabelText(name));
 }
 
 /** Replaces the text of the field that is labelled `label`. */

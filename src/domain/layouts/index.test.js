@@ -60,6 +60,10 @@ test("rowsByPlace wraps a long row without mixing places", () => {
   expect(rows.at(-1)).toEqual(["Rome"]);
 });
 
+test("rowsByPlace shares rows where 8 places would form a thin column", () => {
+  expect(listRows("rowsByPlace", createLayoutItems(8), "place").length).toBeLessThan(6);
+});
+
 test("places that share a row have a wider gap between them than within them", () => {
   const items = createLayoutItems(100, (index) => ({
     aspectRatio: 1,
