@@ -14,26 +14,36 @@ function needsAnotherRun({ state, pendingCount }) {
   return state === "error" || (state === "ready" && pendingCount > 0);
 }
 
+function hasProgressed(previousStatus, { state, pendingCount }) {
+  return state !== previousStatus.state || pendingCount < previousStatus.pendingCount;
+}
+
 /**
  * Syncs now, when the connection or the sync setting changes, shortly after an edit, and with
  * backoff while work remains. Returns a function that stops all of that.
  */
 export function startScheduler({ collection, settings, networkMonitor }, sync) {
-  let timer = null;
-  let unfinishedRunCount = 0;
+  let editTimer = null;
+  let backoffTimer = null;
+  let previousStatus = {};
+  let attemptCount = 0;
   let wasAllowed = isSyncAllowed(settings.getSettings());
 
-  function syncNow() {
-    clearTimeout(timer);
-    timer = null;
+  function clearTimers() {
+    clearTimeout(editTimer);
+    clearTimeout(backoffTimer);
+  }
+
+  function startRun() {
+    clearTimers();
     sync.requestSync();
   }
 
   function handleChanges(changes) {
     if (hasLocalEdit(changes)) {
-      unfinishedRunCount = 0;
-      clearTimeout(timer);
-      timer = setTimeout(syncNow, CHANGE_DEBOUNCE_MS);
+      attemptCount = 0;
+      clearTimers();
+      editTimer = setTimeout(startRun, CHANGE_DEBOUNCE_MS);
       sync.refreshPendingCount();
     }
   }
@@ -41,27 +51,29 @@ export function startScheduler({ collection, settings, networkMonitor }, sync) {
   function handleSettings(nextSettings) {
     if (isSyncAllowed(nextSettings) !== wasAllowed) {
       wasAllowed = !wasAllowed;
-      syncNow();
+      startRun();
     }
   }
 
   function handleRunEnd(status) {
-    unfinishedRunCount = needsAnotherRun(status) ? unfinishedRunCount + 1 : 0;
-    if (unfinishedRunCount > 0) {
-      timer ??= setTimeout(syncNow, getBackoffMs(unfinishedRunCount));
+    attemptCount = hasProgressed(previousStatus, status) ? 1 : attemptCount + 1;
+    previousStatus = status;
+    clearTimeout(backoffTimer);
+    if (needsAnotherRun(status)) {
+      backoffTimer = setTimeout(startRun, getBackoffMs(attemptCount));
     }
   }
 
   const subscriptions = [
     collection.subscribe(handleChanges),
     settings.subscribe(handleSettings),
-    networkMonitor.addListener(syncNow),
+    networkMonitor.addListener(startRun),
     sync.subscribeToRunEnd(handleRunEnd),
   ];
-  syncNow();
+  startRun();
 
   return function stopScheduler() {
-    clearTimeout(timer);
+    clearTimers();
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -70,6 +70,20 @@ test("a queued upload is confirmed without a further trigger", async () => {
   expect(phone.sync.getStatus().pendingCount).toBe(0);
 });
 
+test("the delay starts over once a failing cloud recovers", async () => {
+  const { cloud, phone, magnet } = await createScheduledPair();
+  cloud.configure({ errorCode: "cloudRefused" });
+  await renameMagnet(phone, magnet, "Queued");
+  await jest.advanceTimersByTimeAsync(100 * MIN_BACKOFF_MS);
+  cloud.configure({ errorCode: null, defersUploads: true });
+  await phone.sync.retrySync();
+
+  cloud.completeUploads();
+  await jest.advanceTimersByTimeAsync(MIN_BACKOFF_MS);
+
+  expect(phone.sync.getStatus().pendingCount).toBe(0);
+});
+
 test("the requests made during a run share one later run", async () => {
   const { phone } = await createSyncedPair();
   runBeforeCall(phone, "list", () => {
