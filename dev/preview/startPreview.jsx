@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
 import { createPreviewAdapters } from "../createPreviewAdapters";
-import "./nativeInputs.css";
+import "./nativeLayout.css";
 import { PhoneFrame } from "./PhoneFrame";
 import { resetStorage } from "./resetStorage";
 import { seedCollection } from "./seedCollection";
