@@ -8,7 +8,7 @@ const MIN_DETECTED_IOU = 0.5;
 const MIN_CORRECT_IOU = 0.93;
 const MAX_CORRECT_DISTORTION = 0.05;
 
-function getOutlineIou(cv, size, first, second) {
+export function getOutlineIou(cv, size, first, second) {
   return cv.runInScope(() => {
     const masks = [first, second].map((outline) => cv.fillPolygons(size, [outline]));
     return cv.countNonZero(cv.getMinimum(...masks)) / cv.countNonZero(cv.getMaximum(...masks));

@@ -4,7 +4,7 @@ import { sampleColors, scaleSize } from "./sampling";
 import { getWhitening, trimOutliers } from "./whitening";
 
 // The noise floor of each channel's gradient: a part in log colour and a part in 8-bit levels.
-const MIN_DEVIATIONS = [0.002, 0.0015, 0.0015];
+const MIN_DEVIATIONS = [0.002, 0.002, 0.002];
 const MIN_DEVIATIONS_LEVELS = [0.2, 0.35, 0.35];
 // However busy the surface, a large step in brightness remains an edge.
 const MAX_BRIGHTNESS_DEVIATION = 0.04;
@@ -49,22 +49,26 @@ function getEnergies(cv, gradient) {
 }
 
 /**
- * Returns `edge`, each pixel's gradient in standard deviations of the texture in `surfaceMask`,
+ * Returns `edge`, each pixel's gradient in standard deviations of the texture in `frameMask`,
  * without the soft gradients of shadows and glare, and that texture's `colorWhitening`.
  */
-export function getEdgeEvidence(cv, logImage, surfaceMask, levelStep) {
-  return cv.runInScope(() => {
+export function getEdgeEvidence(cv, { logImage, frameMask, levelStep }, checkpoint) {
+  return cv.runInAsyncScope(async () => {
     const [xGradient, yGradient] = ["x", "y"].map((axis) => cv.getDerivative(logImage, axis));
-    const xSamples = sampleColors(cv, xGradient, surfaceMask);
-    const ySamples = sampleColors(cv, yGradient, surfaceMask);
+    const xSamples = sampleColors(cv, xGradient, frameMask);
+    const ySamples = sampleColors(cv, yGradient, frameMask);
     const colorWhitening = getColorWhitening([...xSamples, ...ySamples], levelStep);
 
-    const [first, second] = getGrainWhitening(xSamples, ySamples).map(([xWeight, yWeight]) =>
-      cv.runInScope(() => {
+    const energies = [];
+    for (const [xWeight, yWeight] of getGrainWhitening(xSamples, ySamples)) {
+      await checkpoint();
+      const measureDirection = () => {
         const gradient = cv.addWeighted(xGradient, xWeight, yGradient, yWeight);
         return getEnergies(cv, cv.transformChannels(gradient, colorWhitening));
-      }),
-    );
+      };
+      energies.push(cv.runInScope(measureDirection));
+    }
+    const [first, second] = energies;
     // The sharp energy alone has side lobes next to an edge, where the total is zero.
     const energy = cv.getMinimum(
       cv.addMatrices(first.total, second.total),

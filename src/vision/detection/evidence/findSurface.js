@@ -10,8 +10,9 @@ const COARSE_SCALE = 1 / 4;
 const MAX_COARSE_EDGE_DEVIATIONS = 4;
 const MAX_FINE_EDGE_DEVIATIONS = 7;
 const EDGE_MARGIN_PIXELS = 2;
-const MAX_PATCH_COUNT = 12;
+const MAX_PATCH_COUNT = 20;
 const MIN_PATCH_AREA_RATIO = 0.002;
+const MIN_FRAME_SHARE = 0.3;
 const FRAME_SHARE_EXPONENT = 3;
 // In log colour.
 const MAX_CHROMA_DIFFERENCE = 0.12;
@@ -28,16 +29,23 @@ function touchesFrame({ x, y, width, height }, image) {
   return x === 0 || y === 0 || x + width === image.width || y + height === image.height;
 }
 
-/** The largest connected parts of `smoothMask` that touch the frame. */
-function findFramePatches(cv, image, smoothMask) {
+/** The largest connected parts of `smoothMask`, each with the share of the frame in its colour. */
+function findPatches(cv, image, smoothMask, frameColors) {
   const { labels, components } = cv.labelComponents(smoothMask);
-  const minArea = MIN_PATCH_AREA_RATIO * image.width * image.height;
   return sortBy(components, "area")
-    .filter((component) => component.area > minArea && touchesFrame(component, image))
+    .filter(({ area }) => area > MIN_PATCH_AREA_RATIO * image.width * image.height)
     .slice(-MAX_PATCH_COUNT)
-    .map(({ label, area }) => {
-      const mask = cv.compareValues(labels, "==", label);
-      return { mask, area, color: cv.getChannelMeans(image, mask) };
+    .map((component) => {
+      const mask = cv.compareValues(labels, "==", component.label);
+      const color = cv.getChannelMeans(image, mask);
+      const frameShare = getShare(frameColors, (frameColor) => isSimilarColor(frameColor, color));
+      return {
+        mask,
+        color,
+        frameShare,
+        area: component.area,
+        isOnFrame: touchesFrame(component, image),
+      };
     });
 }
 
@@ -45,34 +53,38 @@ function findFramePatches(cv, image, smoothMask) {
  * Seams and magnets that span the frame divide the surface, so patches of similar colour count
  * together. The surface is the large group that has the colour of most of the frame.
  */
-function selectSurfacePatches(patches, frameColors) {
-  const isSimilarToAny = (color, group) =>
-    group.some((patch) => isSimilarColor(color, patch.color));
-  const growGroup = (group) => patches.filter(({ color }) => isSimilarToAny(color, group));
-  const mainPatch = maxBy(patches, (patch) => {
-    const frameShare = getShare(frameColors, (color) => isSimilarColor(color, patch.color));
-    return frameShare ** FRAME_SHARE_EXPONENT * sumBy(growGroup([patch]), "area");
-  });
+function selectSurfacePatches(patches) {
+  // An enclosed patch may be a pale magnet, so it counts only when the frame offers no surface.
+  const framePatches = patches.filter(({ isOnFrame }) => isOnFrame);
+  const isSurfaceOnFrame = framePatches.some(({ frameShare }) => frameShare > MIN_FRAME_SHARE);
+  const eligible = isSurfaceOnFrame ? framePatches : patches;
+  const growGroup = (group) =>
+    eligible.filter(({ color }) => group.some((patch) => isSimilarColor(color, patch.color)));
+  const mainPatch = maxBy(
+    eligible,
+    (patch) => patch.frameShare ** FRAME_SHARE_EXPONENT * sumBy(growGroup([patch]), "area"),
+  );
   // Growing twice follows a gradual change in the light.
   return growGroup(growGroup([mainPatch]));
 }
 
 /** Returns a mask of pixels that are surely the surface, or `frameMask` when there are none. */
-export function findSurface(cv, { logImage, edge, frameMask, levelStep }) {
-  return cv.runInScope(() => {
+export function findSurface(cv, { logImage, edge, frameMask, levelStep }, checkpoint) {
+  return cv.runInAsyncScope(async () => {
     const shrinkMatrix = (matrix) =>
       cv.resizeMatrix(matrix, scaleSize(matrix, COARSE_SCALE), "area");
     const image = shrinkMatrix(logImage);
-    const coarse = getEdgeEvidence(cv, image, shrinkMatrix(frameMask), levelStep);
+    const coarseInput = { logImage: image, frameMask: shrinkMatrix(frameMask), levelStep };
+    const coarse = await getEdgeEvidence(cv, coarseInput, checkpoint);
     const edgeMask = cv.getMaximum(
       cv.compareValues(coarse.edge, ">", MAX_COARSE_EDGE_DEVIATIONS),
       cv.compareValues(shrinkMatrix(edge), ">", MAX_FINE_EDGE_DEVIATIONS),
     );
     const smoothMask = cv.invertMask(cv.applyMorphology(edgeMask, "dilate", EDGE_MARGIN_PIXELS));
-    const patches = findFramePatches(cv, image, smoothMask);
+    const patches = findPatches(cv, image, smoothMask, sampleColors(cv, image, frameMask));
     if (patches.length === 0) return frameMask;
 
-    const surfaceMask = selectSurfacePatches(patches, sampleColors(cv, image, frameMask))
+    const surfaceMask = selectSurfacePatches(patches)
       .map(({ mask }) => mask)
       .reduce((union, mask) => cv.getMaximum(union, mask));
     return cv.resizeMatrix(surfaceMask, logImage, "nearest");

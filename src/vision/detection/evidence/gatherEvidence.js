@@ -39,10 +39,11 @@ export function gatherEvidence(cv, image, checkpoint) {
     const { logTables, levelStep } = createColorSpace(sampleColors(cv, workingImage, frameMask));
     const logImage = convertToLogColor(cv, workingImage, logTables);
     await checkpoint();
-    const { edge: rawEdge, colorWhitening } = getEdgeEvidence(cv, logImage, frameMask, levelStep);
+    const input = { logImage, frameMask, levelStep };
+    const { edge: rawEdge, colorWhitening } = await getEdgeEvidence(cv, input, checkpoint);
     const edge = discountLocalTexture(cv, rawEdge);
     await checkpoint();
-    const surfaceMask = findSurface(cv, { logImage, edge, frameMask, levelStep });
+    const surfaceMask = await findSurface(cv, { ...input, edge }, checkpoint);
     await checkpoint();
     const { color, darkness } = getColorEvidence(cv, logImage, surfaceMask, levelStep);
     await checkpoint();

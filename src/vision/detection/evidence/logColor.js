@@ -16,7 +16,7 @@ export const OPPONENT_ROWS = [
 
 /**
  * Returns `logTables`, the logarithm of each 8-bit level of R, G and B, and `levelStep`, the size
- * of one level of the surface in log colour. The black offsets follow the colour of the surface,
+ * of one level of the surface's darkest channel in log colour. The black offsets follow the colour of the surface,
  * which keeps its chroma constant in shade.
  */
 export function createColorSpace(surfaceSamples) {
@@ -27,7 +27,7 @@ export function createColorSpace(surfaceSamples) {
     const offset = BLACK_OFFSET_LEVELS * Math.max(surfaceLevel / mean(levels), MIN_OFFSET_RATIO);
     return new Float32Array(LEVEL_COUNT).map((_, level) => Math.log(level + offset));
   });
-  return { logTables, levelStep: 1 / (mean(levels) + BLACK_OFFSET_LEVELS) };
+  return { logTables, levelStep: 1 / (Math.min(...levels) + BLACK_OFFSET_LEVELS) };
 }
 
 export function convertToLogColor(cv, image, logTables) {

@@ -1,7 +1,7 @@
 import sum from "lodash/sum";
 import unzip from "lodash/unzip";
 import { getPolygonArea } from "@/utils/geometry/polygon";
-import { getHullIndexes, getSpreadIndexes } from "../ring";
+import { getHullIndexes, getSpreadIndexes, resampleRing } from "../ring";
 import { getMedian, getShare } from "../statistics";
 import { readSharpness } from "./readSharpness";
 import { createRays, snapRing } from "./snapRing";
@@ -73,7 +73,8 @@ function findBorder(innerRing, { readProfile, readColor, shrinkRay, scale }) {
 }
 
 function tracePrint(printRing, readProfile) {
-  const hull = getHullIndexes(printRing).map((index) => printRing[index]);
+  const points = resampleRing(printRing, RAY_LAYOUT.spacingPixels, RAY_LAYOUT.maxRayCount);
+  const hull = getHullIndexes(points).map((index) => points[index]);
   return snapToNearestEdge(hull, readProfile, PRINT_SNAP);
 }
 

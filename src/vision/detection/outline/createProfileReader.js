@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import { OPPONENT_ROWS } from "../evidence/logColor";
 
 // JPEG stores chroma at half resolution, so it locates an edge less exactly than brightness.
-const CHANNEL_WEIGHTS = [1, 0.6, 0.6];
+const CHANNEL_WEIGHTS = [1, 0.35, 0.35];
 
 /** Returns `sampleRay(ray, firstOffset, count)`: interleaved log RGB, one pixel apart. */
 function createRaySampler({ pixels, width, height }, [redLogs, greenLogs, blueLogs]) {
@@ -83,6 +83,7 @@ export function createProfileReader(cv, image, { logTables, colorWhitening }) {
       const red = colors[start] - colors[start + 6];
       const green = colors[start + 1] - colors[start + 7];
       const blue = colors[start + 2] - colors[start + 8];
+      // The first row is brightness, which weighs the three channels equally.
       const first = firstRow[0] * (red + green + blue);
       const second = secondRow[0] * red + secondRow[1] * green + secondRow[2] * blue;
       const third = thirdRow[0] * red + thirdRow[1] * green + thirdRow[2] * blue;

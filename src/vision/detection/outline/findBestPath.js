@@ -15,6 +15,7 @@ export function findBestPath(scoreRows, stepPenalty) {
   const totals = new Float64Array(columnCount);
   const origins = new Uint8Array(rows.length * columnCount);
   rows.forEach((scores, rowIndex) => {
+    // A sweep in each direction finds every column's best origin in the previous row.
     const start = rowIndex * columnCount;
     let best = -Infinity;
     let origin = 0;

@@ -7,7 +7,7 @@ import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getSpreadIndexes } from "../ring";
 import { getMedian, getQuantile, getShare } from "../statistics";
 
-const PROBE_COUNT = 56;
+const PROBE_COUNT = 64;
 const DIRECTION_COUNT = 16;
 const MIN_FACING_COSINE = 0.4;
 const WIDTH_QUANTILE = 0.4;
@@ -24,11 +24,11 @@ const MIN_EDGE_DEVIATIONS = 6;
 const MIN_EDGE_TO_STRONGEST_RATIO = 0.15;
 
 const DEPTH_TOLERANCE = { pixels: 1.2, frontRatio: 0.1, backRatio: 0.3 };
-const MIN_SUPPORT = 0.55;
+const MIN_SUPPORT = 0.5;
 const MIN_PLAIN_SHARE = 0.2;
 // A printed border shows on the opposite side as well.
 const MAX_BACK_TO_FRONT_RATIO = 0.85;
-const MAX_DARK_BACK_TO_FRONT_RATIO = 0.25;
+const MAX_DARK_BACK_TO_FRONT_RATIO = 0.4;
 
 export function getFacingCosine({ normal }, direction) {
   return normal.x * direction.x + normal.y * direction.y;

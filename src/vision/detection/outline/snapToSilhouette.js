@@ -1,10 +1,9 @@
 import { readSharpness } from "./readSharpness";
 import { createRays, snapRing } from "./snapRing";
 
-const RAY_LAYOUT = { spacingPixels: 5, maxRayCount: 300, smoothingCount: 1 };
-const INWARD_REACH_WORKING_PIXELS = 4;
-const OUTWARD_REACH_PIXELS = 5;
-const NOISE_DEVIATIONS = 10;
+const RAY_LAYOUT = { spacingPixels: 5, maxRayCount: 270, smoothingCount: 1 };
+const SEARCH = { firstOffset: -14, lastOffset: 5, noiseDeviations: 10 };
+const EDGE_WIDTH_PIXELS = 3;
 
 // Scores are in units of sharpness, where a crisp edge is worth 1.
 const STRENGTH_WEIGHT = 0.3;
@@ -17,30 +16,34 @@ const OUTWARD_PENALTY_PER_PIXEL = 0.03;
 const STEP_PENALTY = 0.1;
 
 const MAGNET_COLOR_DEVIATIONS = 7;
+const MAGNET_TO_INNER_COLOR_RATIO = 0.2;
 // Colour evidence spreads this far beyond a magnet.
 const COLOR_BLEED_WORKING_PIXELS = 1.5;
 
-/** Scores each offset as the outermost crisp edge: one with no edge or magnet colour outside it. */
-function scoreOffsets(ray, firstOffset, { readProfile, readColor, shrinkRay, scale }) {
-  const span = { firstOffset, lastOffset: OUTWARD_REACH_PIXELS, noiseDeviations: NOISE_DEVIATIONS };
-  const { edges, sharpnesses } = readSharpness(readProfile, ray, span);
+/** The outermost offset inside the ring that has a magnet's colour. */
+function findColorOffset(ray, { readColor, shrinkRay, scale }) {
   const workingRay = shrinkRay(ray);
+  const innerColor = readColor(workingRay, SEARCH.firstOffset * scale);
+  const minColor = Math.max(MAGNET_COLOR_DEVIATIONS, MAGNET_TO_INNER_COLOR_RATIO * innerColor);
+  for (let offset = -2; offset >= SEARCH.firstOffset; offset -= 1) {
+    const color = readColor(workingRay, offset * scale + COLOR_BLEED_WORKING_PIXELS);
+    if (color > minColor) return offset;
+  }
+  return -Infinity;
+}
+
+/** Scores each offset as the outermost crisp edge: one with no edge or magnet colour outside it. */
+function scoreOffsets(ray, photo) {
+  const { edges, sharpnesses } = readSharpness(photo.readProfile, ray, SEARCH);
+  const colorOffset = findColorOffset(ray, photo);
   const scores = new Array(edges.length);
   let crossedSharpness = MIN_CROSSED_SHARPNESS;
-  let lostPixelCount = 0;
   for (let index = edges.length - 1; index >= 0; index -= 1) {
-    const offset = firstOffset + index;
-    if (offset <= 0 && sharpnesses[index + 3] > crossedSharpness) {
-      crossedSharpness = sharpnesses[index + 3];
+    const offset = SEARCH.firstOffset + index;
+    if (offset <= 0 && sharpnesses[index + EDGE_WIDTH_PIXELS] > crossedSharpness) {
+      crossedSharpness = sharpnesses[index + EDGE_WIDTH_PIXELS];
     }
-    if (
-      offset < -1 &&
-      (lostPixelCount > 0 ||
-        readColor(workingRay, offset * scale + COLOR_BLEED_WORKING_PIXELS) >
-          MAGNET_COLOR_DEVIATIONS)
-    ) {
-      lostPixelCount += 1;
-    }
+    const lostPixelCount = offset <= colorOffset ? colorOffset - offset + 1 : 0;
     scores[index] =
       sharpnesses[index] +
       (STRENGTH_WEIGHT * edges[index]) / (edges[index] + HALF_STRENGTH_DEVIATIONS) -
@@ -54,7 +57,6 @@ function scoreOffsets(ray, firstOffset, { readProfile, readColor, shrinkRay, sca
 /** Moves a coarse `ring` off any shadow and onto the magnet's outer edge. */
 export function snapToSilhouette(ring, photo) {
   const rays = createRays(ring, RAY_LAYOUT);
-  const firstOffset = -Math.round(INWARD_REACH_WORKING_PIXELS / photo.scale);
-  const scoreRows = rays.map((ray) => scoreOffsets(ray, firstOffset, photo));
-  return snapRing(rays, scoreRows, firstOffset, STEP_PENALTY);
+  const scoreRows = rays.map((ray) => scoreOffsets(ray, photo));
+  return snapRing(rays, scoreRows, SEARCH.firstOffset, STEP_PENALTY);
 }

@@ -15,8 +15,10 @@ const MIN_REMAINING_AREA_SHARE = 0.8;
 const RIM_RAY_COUNT = 24;
 const MIN_RIM_COLOR_DEVIATIONS = 7;
 const MIN_RIM_SHARE = 0.65;
+const RIM_EDGE_QUANTILE = 0.35;
 const MIN_RIM_EDGE_DEVIATIONS = 10;
 const MAX_INNER_TO_RIM_EDGE_RATIO = 0.25;
+const LIT_QUANTILE = 0.1;
 // In log brightness: the best lit part of an opening is about as bright as the surface.
 const LIT_DARKNESS = { min: -0.13, max: 0.22 };
 
@@ -35,12 +37,12 @@ function measureRim(ring, { readColor, readEdge, readDarkness }) {
   const edges = rays.map((ray) => Math.max(readEdge(ray, 0), readEdge(ray, 1), readEdge(ray, 2)));
   const isMagnet = (ray) =>
     Math.max(readColor(ray, 2), readColor(ray, 3)) > MIN_RIM_COLOR_DEVIATIONS;
-  const litDarkness = getQuantile(darknesses, 0.1);
+  const litDarkness = getQuantile(darknesses, LIT_QUANTILE);
   return {
     share: getShare(rays, isMagnet),
-    edge: getQuantile(edges, 0.35),
+    edge: getQuantile(edges, RIM_EDGE_QUANTILE),
     litDarkness,
-    shading: getQuantile(darknesses, 0.9) - litDarkness,
+    shading: getQuantile(darknesses, 1 - LIT_QUANTILE) - litDarkness,
   };
 }
 

@@ -1,5 +1,7 @@
 import maxBy from "lodash/maxBy";
+import { getPolygonArea } from "@/utils/geometry/polygon";
 import { findOpenings } from "./findOpenings";
+import { joinHoles } from "./joinHoles";
 import { measureRegion } from "./measureRegion";
 import { isPlausibleMagnet, removeClutter } from "./plausibility";
 import { findRidges, proposeRings } from "./proposeRings";
@@ -10,7 +12,7 @@ import { splitAtNecks } from "./splitAtNecks";
 // Thresholds are in standard deviations of the surface, and radii in working pixels.
 const LEVELS = [
   // Colour alone ignores shadows and keeps thin parts.
-  { minColor: 4, openingRadius: 1, findsPrints: true },
+  { minColor: 4, openingRadius: 1 },
   // Faint edges alone find white on white.
   { minEdge: 4, gapRadius: 2, openingRadius: 2 },
   // Clear edges alone work under glare, in deep shade and on a second surface.
@@ -18,20 +20,21 @@ const LEVELS = [
   // A wide opening detaches grain, seams and grout lines.
   { minEdge: 5, minColor: 3, openingRadius: 6 },
   { minEdge: 7, minColor: 6, openingRadius: 2 },
+  // Strong colour alone works on a patterned surface.
   { minColor: 9, openingRadius: 4 },
   // High thresholds separate neighbours.
-  { minEdge: 18, minColor: 14, openingRadius: 1, findsPrints: true },
+  { minEdge: 18, minColor: 14, openingRadius: 1 },
 ];
 
 const PRINT_AREA_SHARE = { min: 0.6, max: 0.98 };
-const PRINT_STRIDE = 3;
-const MIN_PRINT_SOLIDITY = 0.9;
+const MIN_ENCLOSURE_SHARE = 0.01;
+const CONVEX_SOLIDITY = 0.9;
 
 /** A convex, strongly coloured proposal inside `region`, which may have a pale border around it. */
 function findPrint(region, prints) {
   const innerPrints = prints.filter(
     (print) =>
-      print.solidity > MIN_PRINT_SOLIDITY &&
+      print.solidity > CONVEX_SOLIDITY &&
       print.area > PRINT_AREA_SHARE.min * region.area &&
       print.area < PRINT_AREA_SHARE.max * region.area &&
       isPartOf(print, region),
@@ -52,27 +55,36 @@ async function proposeRegions(cv, evidence, checkpoint) {
   return proposals.filter((region) => isPlausibleMagnet(region, evidence));
 }
 
-/** Resolves to one `{ ring, holes, printRing }` for each magnet, in working pixels. */
+/** Returns the magnets in `region`, each with its `holes`. */
+function separateMagnets(cv, region, evidence) {
+  const addOpenings = (part) => ({ ...part, ...findOpenings(cv, part, evidence) });
+  const whole = addOpenings(region);
+  // The surface that a circle of touching magnets encloses looks like a hole.
+  const enclosures = whole.holes.filter(
+    (hole) => getPolygonArea(hole) > MIN_ENCLOSURE_SHARE * region.area,
+  );
+  const opened =
+    enclosures.length > 0 ? measureRegion(joinHoles(region.ring, enclosures), evidence) : region;
+  const parts = splitAtNecks(opened, evidence);
+  return parts.length > 1
+    ? parts.filter((part) => isPlausibleMagnet(part, evidence)).map(addOpenings)
+    : [whole];
+}
+
+/** Resolves to one `{ ring, holes, isConvex, printRing }` for each magnet, in working pixels. */
 export async function findRegions(cv, evidence, checkpoint) {
   const proposals = await proposeRegions(cv, evidence, checkpoint);
-  const prints = proposals.filter(({ level }) => level.findsPrints);
-
-  const parts = [];
+  const magnets = [];
   for (const region of selectRegions(proposals, evidence)) {
     await checkpoint();
-    parts.push(
-      ...splitAtNecks(region, evidence).filter((part) => isPlausibleMagnet(part, evidence)),
-    );
+    magnets.push(...separateMagnets(cv, region, evidence));
   }
 
-  const regions = [];
-  for (const part of removeClutter(parts, evidence)) {
-    await checkpoint();
-    regions.push({
-      ...findOpenings(cv, part, evidence),
-      isConvex: part.solidity > MIN_PRINT_SOLIDITY,
-      printRing: findPrint(part, prints)?.ring.filter((_, index) => index % PRINT_STRIDE === 0),
-    });
-  }
-  return regions;
+  const prints = proposals.filter(({ level }) => !level.minEdge);
+  return removeClutter(magnets, evidence).map((magnet) => ({
+    ring: magnet.ring,
+    holes: magnet.holes,
+    isConvex: magnet.solidity > CONVEX_SOLIDITY,
+    printRing: findPrint(magnet, prints)?.ring,
+  }));
 }

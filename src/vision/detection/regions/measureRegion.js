@@ -18,6 +18,7 @@ const STRAIGHT_CONTRAST_DEVIATIONS = 3.3;
 const RAGGED_CONTRAST_DEVIATIONS = 12;
 const RAGGED_CONTRAST_TO_MEDIAN_RATIO = 0.3;
 
+const LOW_CONTRAST_QUANTILE = 0.1;
 const MAX_SURFACE_COLOR_DEVIATIONS = 4;
 const CONTENT_DEPTH_COUNT = 7;
 const CONTENT_QUANTILE = 0.85;
@@ -80,6 +81,7 @@ function getContent(polygon, { readEdge, readColor }) {
  * Describes the region inside `ring`, whose points are one working pixel apart:
  * - `polygon`: a few of those points
  * - `support`: the share of the boundary, off the frame, that follows an edge or a change of colour
+ * - `lowContrast`: the contrast of the weakest part of that boundary, in standard deviations
  * - `isolation`: the share of that boundary with the surface outside it
  * - `frameShare`: the share of the boundary on the frame
  * - `content`: the evidence inside, in standard deviations
@@ -94,21 +96,21 @@ export function measureRegion(ring, evidence) {
   const polygon = indexes.map((index) => ring[index]);
   const innerIndexes = indexes.filter((index) => !isOnFrame(ring[index], evidence));
   const rays = innerIndexes.map((index) => getRay(ring, index, NORMAL_SPAN_PIXELS));
+  const contrasts = rays.map((ray) => getContrast(ray, evidence));
+  const perimeter = getPerimeter(polygon);
   const area = getPolygonArea(polygon);
   return {
     ring,
     polygon,
     area,
+    perimeter,
     bounds: getBoundingBox(polygon),
-    support: getSupport(
-      ring,
-      innerIndexes,
-      rays.map((ray) => getContrast(ray, evidence)),
-    ),
+    support: getSupport(ring, innerIndexes, contrasts),
+    lowContrast: Math.max(1, getQuantile(contrasts, LOW_CONTRAST_QUANTILE)),
     isolation: getShare(rays, (ray) => hasSurfaceOutside(ray, evidence)),
     frameShare: 1 - rays.length / polygon.length,
     content: getContent(polygon, evidence),
-    compactness: (4 * Math.PI * area) / getPerimeter(polygon) ** 2,
+    compactness: (4 * Math.PI * area) / perimeter ** 2,
     solidity: getSolidity(polygon),
   };
 }

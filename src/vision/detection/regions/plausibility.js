@@ -1,3 +1,5 @@
+import { meetsMinimums } from "../statistics";
+
 const MIN_AREA_RATIO = 0.0012;
 const FRAME_CORNER_PIXELS = 16;
 
@@ -6,16 +8,18 @@ const ANY_MAGNET = { support: 0.6, compactness: 0.1, content: 4 };
 const DETAILED_MAGNET = { content: 10 };
 const PLAIN_MAGNET = { support: 0.85, compactness: 0.6 };
 const MAGNET_ON_FRAME = { support: 0.85, compactness: 0.35, isolation: 0.7 };
-const MINOR_MAGNET = { support: 0.9, compactness: 0.3, solidity: 0.7, isolation: 0.85 };
+const MINOR_MAGNET = {
+  support: 0.9,
+  compactness: 0.3,
+  solidity: 0.7,
+  content: 14,
+  isolation: 0.85,
+};
 const MAX_FRAME_SHARE = 0.35;
 
 const MINOR_TO_PHOTO_AREA_RATIO = 0.004;
 const MINOR_TO_LARGEST_AREA_RATIO = 0.15;
 const MIN_TO_LARGEST_AREA_RATIO = 0.02;
-
-function meetsMinimums(region, minimums) {
-  return Object.keys(minimums).every((measure) => region[measure] >= minimums[measure]);
-}
 
 function coversFrameCorner({ ring }, { width, height }) {
   return ring.some(

@@ -2,32 +2,30 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import { getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
-import { getRay, getSpreadIndexes, offsetPoint } from "../ring";
-import { getMedian, getShare } from "../statistics";
+import { getSpreadIndexes } from "../ring";
+import { getShare } from "../statistics";
+import { isCluster } from "./isCluster";
 
 const SUPPORT_EXPONENT = 4;
+const CONVEX_SOLIDITY = 0.985;
+const CONVEX_WEIGHT = 1.06;
 const ON_FRAME_WEIGHT = 0.9;
-// A larger ring must gain more than a thin band along its boundary, which is usually shadow.
-const MIN_GAIN_FOR_DISC = 0.025;
+const CONTRAST_EXPONENT = 0.03;
+// A ring found by its edges lies this much farther out than one found by colour alone.
+const EDGE_BAND_PIXELS = 1.3;
+const MIN_WEIGHT_GAIN_RATIO = 1.01;
 
 const SAME_BOUNDS_OVERLAP_SHARE = 0.8;
 const PROBE_COUNT = 7;
 const PROBE_DEPTH_RATIO = 0.3;
 const MIN_PROBE_SHARE = 0.4;
 
-const MIN_MEMBER_TO_LARGEST_RATIO = 0.12;
-const MIN_MEMBER_SUPPORT = 0.8;
-const MAX_MEMBER_ISOLATION_LOSS = 0.08;
-// The members' solidity, its excess over that of the whole, and their share of the whole's area.
-const IRREGULAR_CLUSTER = { minSolidity: 0, minSolidityGain: 0.02, minCoverage: 0.8 };
-const CONVEX_CLUSTER = { minSolidity: 0.9, minSolidityGain: 0.08, minCoverage: 0.55 };
-const ALIGNED_CLUSTER = { minSolidity: 0.96, minSolidityGain: -0.04, minCoverage: 0.85 };
-const GAP_PROBE_COUNT = 24;
-const GAP_REACH_PIXELS = 10;
-const MIN_GAP_DARKNESS = 0.06;
-
-function getWeight({ area, support, frameShare }) {
-  return area * support ** SUPPORT_EXPONENT * (frameShare > 0 ? ON_FRAME_WEIGHT : 1);
+function getWeight({ area, support, perimeter, lowContrast, solidity, frameShare, level }) {
+  const netArea = level.minEdge ? area - EDGE_BAND_PIXELS * perimeter : area;
+  const quality = support ** SUPPORT_EXPONENT * lowContrast ** CONTRAST_EXPONENT;
+  const prior =
+    (solidity > CONVEX_SOLIDITY ? CONVEX_WEIGHT : 1) * (frameShare > 0 ? ON_FRAME_WEIGHT : 1);
+  return netArea * quality * prior;
 }
 
 function getOverlapArea(first, second) {
@@ -48,46 +46,12 @@ export function isPartOf(part, { bounds, polygon }) {
   return getShare(getSpreadIndexes(part.polygon, PROBE_COUNT), isInside) > MIN_PROBE_SHARE;
 }
 
-/** A gap between magnets lies in shade, unlike a pale line printed across one magnet. */
-function hasShadedGap({ ring }, { polygon }, { readDarkness }) {
-  const gapRays = getSpreadIndexes(ring, GAP_PROBE_COUNT)
-    .map((index) => getRay(ring, index, 3))
-    .filter(({ point, normal }) =>
-      isPointInPolygon(offsetPoint(point, normal, GAP_REACH_PIXELS), polygon),
-    );
-  return getMedian(gapRays.map((ray) => readDarkness(ray, 1))) > MIN_GAP_DARKNESS;
-}
-
-/** Whether `region` is several of its `parts`, joined across narrow gaps or by shadows. */
-function isCluster(region, parts, evidence) {
-  const largestArea = Math.max(...parts.map(({ area }) => area));
-  const members = parts.filter(
-    ({ area, support, isolation }) =>
-      area > MIN_MEMBER_TO_LARGEST_RATIO * largestArea &&
-      support > MIN_MEMBER_SUPPORT &&
-      isolation > region.isolation - MAX_MEMBER_ISOLATION_LOSS,
-  );
-  if (members.length < 2) return false;
-  const memberArea = sumBy(members, "area");
-  const solidity = sumBy(members, (member) => member.area * member.solidity) / memberArea;
-  const solidityGain = solidity - region.solidity;
-  const matchesKind = (kind) =>
-    solidity > kind.minSolidity &&
-    solidityGain > kind.minSolidityGain &&
-    memberArea > kind.minCoverage * region.area;
-  return (
-    matchesKind(IRREGULAR_CLUSTER) ||
-    matchesKind(CONVEX_CLUSTER) ||
-    (matchesKind(ALIGNED_CLUSTER) && hasShadedGap(members[0], region, evidence))
-  );
-}
-
 /** Reduces nested and repeated `proposals` to the disjoint regions that explain them best. */
 export function selectRegions(proposals, evidence) {
   let selected = [];
   for (const region of sortBy(proposals, "area")) {
     const parts = selected.filter((other) => isPartOf(other, region));
-    const minWeight = sumBy(parts, getWeight) * (1 + MIN_GAIN_FOR_DISC / region.compactness);
+    const minWeight = sumBy(parts, getWeight) * MIN_WEIGHT_GAIN_RATIO;
     if (getWeight(region) > minWeight && !isCluster(region, parts, evidence)) {
       selected = [...selected.filter((other) => !parts.includes(other)), region];
     }

@@ -13,7 +13,7 @@ const MIN_PART_TO_PHOTO_RATIO = 0.003;
 const MIN_PART_AREA_PIXELS = 200;
 const CONVEX_SOLIDITY = 0.94;
 const MIN_PEER_AREA_RATIO = 0.3;
-const GAP_OFFSETS_PIXELS = range(-3, 4);
+const GAP_OFFSETS_PIXELS = range(-2, 3);
 const GAP_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const MAX_GAP_COLOR_DEVIATIONS = 5;
 
