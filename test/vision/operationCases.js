@@ -21,6 +21,9 @@ function runOperations(cv) {
     { width: 1, height: 1, channelCount: 3, depth: "uint8" },
     [1, 2, 3],
   );
+  const lookupTables = [0.5, 2, 10].map((gain) =>
+    Array.from({ length: 256 }, (_, level) => gain * level),
+  );
   const square = getRectangleCorners({ width: 20, height: 20 });
   const dentedSquare = [square[0], { x: 10, y: 1 }, ...square.slice(1)];
   const rightPixels = { x: 1, y: 0, width: 2, height: 1 };
@@ -51,6 +54,7 @@ function runOperations(cv) {
     getDerivative: [cv.getDerivative(first, "x"), [1.5, 4, 2.5]],
     applyMorphology: [cv.applyMorphology(impulse, "dilate", 2), [0, 9, 9, 9, 9, 9, 0]],
     fillHoles: [cv.fillHoles(diamond), [0, 255, 0, 255, 255, 255, 0, 255, 0]],
+    applyLookupTables: [cv.applyLookupTables(pixel, lookupTables), [0.5, 4, 30]],
 
     createMatrix: [createRows("int32", [-1], [70000]), [-1, 70000]],
     createFilledMatrix: [cv.createFilledMatrix(twoPixels, [4, 5, 6]), [4, 5, 6, 4, 5, 6]],
