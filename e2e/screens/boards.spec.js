@@ -7,7 +7,7 @@ import {
   waitForOverlays,
 } from "../support/board";
 import { inspectScreen } from "../support/inspectScreen";
-import { test } from "../support/test";
+import { expect, test } from "../support/test";
 
 const LONG_NAME = "Everything from the long summer on the Mediterranean coast";
 
@@ -65,6 +65,9 @@ test("Board list and editor", async ({ page }) => {
   await tapControl(page, /^Use your own photo/);
   await tapControl(page, "Empty tablecloth");
   await waitForOverlays(page);
+  await expect
+    .poll(() => queryRows(page, "SELECT id FROM boards WHERE backgroundType = 'photo'"))
+    .toHaveLength(1);
   await inspectScreen(page, "board-photo-background");
   await queryRows(page, "PRAGMA query_only = true");
   await tapControl(page, "Undo");

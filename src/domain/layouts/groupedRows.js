@@ -19,6 +19,9 @@ const MAX_EXTRA_GAP_RATIO = 0.5;
 
 const MAX_ITEM_HEIGHT = 0.6;
 
+/** A group of up to this many magnets starts a new row when the current one would split it. */
+const MAX_UNSPLIT_COUNT = 3;
+
 // Groups share rows when separate rows are lower than LEGIBLE_ITEM_HEIGHT and sharing enlarges the
 // magnets by MIN_SHARED_ROW_GAIN or more.
 const LEGIBLE_ITEM_HEIGHT = 0.125;
@@ -34,24 +37,30 @@ export function groupItems(items, getKey) {
   return sortBy(keyedGroups, [([key]) => key === "", ([key]) => key]).map(([, group]) => group);
 }
 
+function measureItem(item, itemHeight) {
+  const longEdge = fitLongEdge(item.aspectRatio, itemHeight * MAX_ITEM_WIDTH_RATIO, itemHeight);
+  return { item, longEdge, width: longEdge * Math.min(1, item.aspectRatio) };
+}
+
 /** Flows `groups` into rows `{ width, slots }`. A slot's `x` is relative to its row. */
 function wrapRows(groups, itemHeight) {
+  const itemGap = itemHeight * ITEM_GAP_RATIO;
   const rows = [];
   let row = { width: Infinity };
   for (const group of groups) {
-    let gap = itemHeight * GROUP_GAP_RATIO;
-    for (const item of group) {
-      const longEdge = fitLongEdge(item.aspectRatio, itemHeight * MAX_ITEM_WIDTH_RATIO, itemHeight);
-      const width = longEdge * Math.min(1, item.aspectRatio);
-      if (row.width + gap + width > AREA_WIDTH) {
+    const boxes = group.map((item) => measureItem(item, itemHeight));
+    const groupWidth = sumBy(boxes, ({ width }) => width + itemGap) - itemGap;
+    boxes.forEach(({ item, longEdge, width }, index) => {
+      const gap = index === 0 ? itemHeight * GROUP_GAP_RATIO : itemGap;
+      const requiredWidth = index === 0 && group.length <= MAX_UNSPLIT_COUNT ? groupWidth : width;
+      if (row.width + gap + requiredWidth > AREA_WIDTH) {
         row = { width, slots: [] };
         rows.push(row);
       } else {
         row.width += gap + width;
       }
       row.slots.push({ item, x: row.width - width / 2, longEdge });
-      gap = itemHeight * ITEM_GAP_RATIO;
-    }
+    });
   }
   return rows;
 }
