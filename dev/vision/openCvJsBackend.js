@@ -48,7 +48,6 @@ function createBackend(openCv) {
 
     readMatrix: (matrix, depth) => matrix[DATA_PROPERTIES[depth]].slice(),
     readVector: (vector) => Array.from({ length: vector.size() }, (_, index) => vector.get(index)),
-    readNumber: (value) => value,
     readScalar: (values) => values,
     readRect: (rect) => rect,
 

@@ -52,7 +52,6 @@ export function createNativeOpenCvBackend(binding, assetStore) {
     readMatrix: (matrix, depth) => matToBuffer(matrix, depth).buffer,
     readVector: (vector) =>
       toJSValue(vector).array.map((_, index) => copyObjectFromVector(vector, index)),
-    readNumber: (result) => result.value,
     readScalar: (scalar) => at(toJSValue(scalar), ["a", "b", "c", "d"]),
     readRect: (rect) => toJSValue(rect),
 

@@ -11,7 +11,9 @@ const MAX_CORRECT_DISTORTION = 0.05;
 export function getOutlineIou(cv, size, first, second) {
   return cv.runInScope(() => {
     const masks = [first, second].map((outline) => cv.fillPolygons(size, [outline]));
-    return cv.countNonZero(cv.getMinimum(...masks)) / cv.countNonZero(cv.getMaximum(...masks));
+    const [intersection] = cv.getChannelMeans(cv.getMinimum(...masks));
+    const [union] = cv.getChannelMeans(cv.getMaximum(...masks));
+    return intersection / union;
   });
 }
 

@@ -30,10 +30,6 @@ export function scaleValues(context, source, factor, offset = 0) {
   return addWeighted(context, source, factor, source, 0, offset);
 }
 
-export function getAbsoluteDifference(context, first, second) {
-  return context.computeMatrix("absdiff", [first, second]);
-}
-
 export function getMinimum(context, first, second) {
   return context.computeMatrix("min", [first, second]);
 }
@@ -44,10 +40,6 @@ export function getMaximum(context, first, second) {
 
 export function getSquareRoot(context, source) {
   return context.computeMatrix("sqrt", [source]);
-}
-
-export function getLogarithm(context, source) {
-  return context.computeMatrix("log", [source]);
 }
 
 /** Returns a mask: 255 where the comparison holds, 0 elsewhere. `operand` is a matrix or number. */
@@ -72,10 +64,6 @@ function createComparisonScalar({ backend, trackHandle }, value) {
 
 export function invertMask(context, mask) {
   return context.computeMatrix("bitwise_not", [mask]);
-}
-
-export function countNonZero(context, source) {
-  return context.backend.readNumber(context.invoke("countNonZero", source.handle));
 }
 
 /** Returns one mean per channel, over the nonzero pixels of `mask` if one is given. */

@@ -7,15 +7,10 @@ export function applyGaussianBlur(context, source, sigma) {
   return context.computeMatrix("GaussianBlur", [source], [context.createSize(0, 0), sigma]);
 }
 
-/** The mean over a `width` × `height` window. Its cost does not depend on the window size. */
-export function applyBoxBlur(context, source, width, height = width) {
-  const parameters = [context.createSize(width, height), context.createPoint(-1, -1)];
+/** The mean over a square window. Its cost does not depend on `windowSize`. */
+export function applyBoxBlur(context, source, windowSize) {
+  const parameters = [context.createSize(windowSize, windowSize), context.createPoint(-1, -1)];
   return context.computeMatrix("blur", [source], [...parameters, BORDER_CODES.replicate]);
-}
-
-/** `kernelSize` is odd. Above 5 it needs a "uint8" source. */
-export function applyMedianBlur(context, source, kernelSize) {
-  return context.computeMatrix("medianBlur", [source], [kernelSize]);
 }
 
 /** The 3 × 3 Sobel derivative along `axis` ("x" or "y"), as "float32" change per pixel. */

@@ -38,12 +38,12 @@ export function cropMatrix(context, source, rectangle) {
   return context.computeMatrix("crop", [source], [rect], { width, height });
 }
 
-/** Adds `padding` pixels on each side. `border` is "constant" (`value`) or "replicate". */
-export function padMatrix(context, source, padding, { border = "constant", value = 0 } = {}) {
+/** Adds `padding` pixels of `value` on each side. */
+export function padMatrix(context, source, padding, { value = 0 } = {}) {
   return context.computeMatrix(
     "copyMakeBorder",
     [source],
-    [padding, padding, padding, padding, BORDER_CODES[border], context.createScalar(value)],
+    [padding, padding, padding, padding, BORDER_CODES.constant, context.createScalar(value)],
     { width: source.width + 2 * padding, height: source.height + 2 * padding },
   );
 }

@@ -3,8 +3,6 @@ import { createFilledMatrix } from "./matrixOperations";
 
 const RETRIEVE_EXTERNAL = 0;
 const CHAIN_APPROXIMATION_NONE = 1;
-const DISTANCE_L2 = 2;
-const DISTANCE_MASK_SIZE = 5;
 const STATISTIC_COUNT = 5;
 
 function createContour(context, points) {
@@ -52,12 +50,6 @@ export function fillPolygons(context, { width, height }, polygons) {
 /** The bounding box of the nonzero pixels. Its size is 0 × 0 when there are none. */
 export function getMaskBounds(context, mask) {
   return context.backend.readRect(context.trackHandle(context.invoke("boundingRect", mask.handle)));
-}
-
-/** Each pixel's distance to the nearest zero pixel of `mask`. */
-export function getDistanceTransform(context, mask) {
-  const parameters = [DISTANCE_L2, DISTANCE_MASK_SIZE];
-  return context.computeMatrix("distanceTransform", [mask], parameters, { depth: "float32" });
 }
 
 /**

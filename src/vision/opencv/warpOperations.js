@@ -11,15 +11,15 @@ export function resizeMatrix(context, source, { width, height }, interpolation) 
 
 /**
  * `outputToSource` is a row-major 3 × 3 homography between pixel indexes, so (0, 0) is the centre
- * of the first pixel. `border` is "replicate" or "constant" (zero).
+ * of the first pixel. Beyond the source, its border pixels repeat.
  */
 export function warpPerspective(context, source, outputToSource, { width, height }, options = {}) {
-  const { interpolation = "linear", border = "replicate" } = options;
+  const { interpolation = "linear" } = options;
   const parameters = [
     createMatrix(context, { width: 3, height: 3, depth: "float32" }, outputToSource).handle,
     context.createSize(width, height),
     INTERPOLATION_CODES[interpolation] + WARP_INVERSE_MAP,
-    BORDER_CODES[border],
+    BORDER_CODES.replicate,
     context.createScalar(0),
   ];
   return context.computeMatrix("warpPerspective", [source], parameters, { width, height });
