@@ -64,3 +64,11 @@ test("Reset returns to the detected crop, also after Done", async () => {
 
   expect((await saveAdjustedMagnet(services)).cropOptions.quarterTurns).toBe(0);
 });
+
+test("Remove returns to Review without the candidate", async () => {
+  await openAdjust();
+
+  await pressControl("Remove");
+
+  expect(await screen.findByRole("heading", { name: "1 magnet found" })).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { AppButton } from "@/components/button/AppButton";
+import { TextButton } from "@/components/button/TextButton";
 import { DiscardGuard } from "@/components/dialog/DiscardGuard";
 import { useCandidateActions } from "@/hooks/capture/useCandidateActions";
 import { useSaveSelected } from "@/hooks/capture/useSaveSelected";
@@ -14,7 +15,7 @@ import { ReviewLayout } from "./ReviewLayout";
 /** Review of a new photo: choose which of its magnets to save. */
 export function CaptureReview() {
   const { t } = useTranslation();
-  const { candidates, savedMagnetIds } = useCaptureStore();
+  const { session, candidates, removedCandidates, savedMagnetIds } = useCaptureStore();
   const { toggleCandidate } = useCandidateActions();
   const saving = useSaveSelected();
   const selectedCandidates = candidates.filter(({ isSelected }) => isSelected);
@@ -48,7 +49,14 @@ export function CaptureReview() {
     <>
       <ReviewLayout
         title={t("review.title")}
-        headerAction={<ReviewHelp />}
+        headerAction={
+          <>
+            {removedCandidates.length > 0 && (
+              <TextButton label={t("review.undo")} onPress={session.undoRemoval} />
+            )}
+            <ReviewHelp />
+          </>
+        }
         isSaving={saving.isSaving}
         renderOverlay={(frame) => (
           <CandidateOverlay candidates={candidates} frame={frame} onToggle={toggleAndReveal} />

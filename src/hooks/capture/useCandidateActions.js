@@ -1,11 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
-import { useTranslation } from "@/hooks/useTranslation";
 import { useCaptureStore } from "@/stores/captureStore";
-import { hideSnackbarMessage, showSnackbarMessage } from "@/stores/snackbarStore";
 
 export function useCandidateActions() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useCaptureStore((state) => state.session);
 
@@ -15,15 +12,10 @@ export function useCandidateActions() {
   }
 
   function removeCandidate({ id }) {
-    const restoreCandidate = session.removeCandidate(id);
-    showSnackbarMessage(t("review.removed"), {
-      label: t("review.undo"),
-      onPress: restoreCandidate,
-    });
+    session.removeCandidate(id);
   }
 
   function adjustCandidate({ id }) {
-    hideSnackbarMessage();
     navigation.navigate("Adjust", { candidateId: id });
   }
 

@@ -4,7 +4,6 @@ import { useMemo, useState } from "react";
 import { findQuadError, getCropDraft } from "@/domain/capture/crop";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCaptureStore } from "@/stores/captureStore";
-import { useCandidateActions } from "./useCandidateActions";
 import { useCropPreview } from "./useCropPreview";
 
 function openCandidate(candidateId) {
@@ -32,7 +31,6 @@ function createDraftSetters(setDraft) {
 /** The edits to one candidate. They reach the session only through `applyDraft`. */
 export function useCropDraft(candidateId) {
   const navigation = useNavigation();
-  const { removeCandidate } = useCandidateActions();
   const [{ session, photo, isRecrop, candidate, cropEditor }] = useState(() =>
     openCandidate(candidateId),
   );
@@ -57,7 +55,7 @@ export function useCropDraft(candidateId) {
   });
 
   function removeAndReturn() {
-    removeCandidate(candidate);
+    session.removeCandidate(candidateId);
     returnToReview();
   }
 

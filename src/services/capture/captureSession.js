@@ -1,3 +1,5 @@
+import differenceBy from "lodash/differenceBy";
+import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 import pMap from "p-map";
 import { MAX_CANDIDATE_COUNT } from "@/constants/vision";
@@ -8,7 +10,7 @@ import { createReviewSession, createSessionCandidate } from "./reviewSession";
 export function startCaptureSession(dependencies, { photo, release }) {
   const { imageProcessor, magnets } = dependencies;
   const session = createReviewSession(dependencies, { addCrop, releasePhoto: release });
-  const { getState, setState, findCandidate, updateCandidates } = session.sessionState;
+  const { getState, setState, updateCandidates } = session.sessionState;
   let lastCandidateId = 0;
 
   function createNextCandidate(crop) {
@@ -21,10 +23,6 @@ export function startCaptureSession(dependencies, { photo, release }) {
     session.cutoutQueue.scheduleCutout(candidate.id);
   }
 
-  function getCandidatesExcept(candidateIds) {
-    return getState().candidates.filter(({ id }) => !candidateIds.includes(id));
-  }
-
   function addCrop(crop) {
     if (getState().candidates.length >= MAX_CANDIDATE_COUNT) {
       throw new AppError("candidateLimit", `A photo has at most ${MAX_CANDIDATE_COUNT} candidates`);
@@ -32,15 +30,16 @@ export function startCaptureSession(dependencies, { photo, release }) {
     insertCandidate(createNextCandidate(crop));
   }
 
-  /** Returns a function that undoes the removal. */
   function removeCandidate(candidateId) {
-    const candidate = findCandidate(candidateId);
-    setState({ candidates: getCandidatesExcept([candidateId]) });
-    return function restoreCandidate() {
-      if (candidate && !findCandidate(candidateId)) {
-        insertCandidate(candidate);
-      }
-    };
+    const { candidates, removedCandidates } = getState();
+    const [matches, others] = partition(candidates, { id: candidateId });
+    setState({ candidates: others, removedCandidates: [...removedCandidates, ...matches] });
+  }
+
+  function undoRemoval() {
+    const { removedCandidates } = getState();
+    setState({ removedCandidates: removedCandidates.slice(0, -1) });
+    removedCandidates.slice(-1).forEach(insertCandidate);
   }
 
   function setSelected(candidateIds, isSelected) {
@@ -53,7 +52,7 @@ export function startCaptureSession(dependencies, { photo, release }) {
     const savedMagnets = await magnets.createMagnets(images.map((image) => ({ ...image, name })));
     const savedCandidates = selectedCandidates.slice(0, savedMagnets.length);
     setState({
-      candidates: getCandidatesExcept(savedCandidates.map(({ id }) => id)),
+      candidates: differenceBy(getState().candidates, savedCandidates, "id"),
       savedMagnetIds: [...getState().savedMagnetIds, ...savedMagnets.map(({ id }) => id)],
     });
     return { unsavedCount: selectedCandidates.length - savedMagnets.length };
@@ -68,6 +67,7 @@ export function startCaptureSession(dependencies, { photo, release }) {
   return {
     ...session.actions,
     removeCandidate,
+    undoRemoval,
     setSelected,
     /** Saved candidates leave the session. Those past the free limit stay selected. */
     saveSelected: (name) => session.cutoutQueue.enqueueTask(saveSelected, name),

@@ -43,9 +43,9 @@ describe("reviewing", () => {
   test("undoing a removal returns the candidate to its position", async () => {
     const session = await startSettledCapture(services);
     const { candidates } = session.getState();
-    const restoreCandidate = session.removeCandidate(1);
+    session.removeCandidate(1);
 
-    restoreCandidate();
+    session.undoRemoval();
 
     expect(session.getState().candidates).toEqual(candidates);
   });

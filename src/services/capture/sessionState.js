@@ -10,6 +10,8 @@ export const INITIAL_SESSION_STATE = {
   error: null,
   photo: null,
   candidates: [],
+  /** In the order of their removal. */
+  removedCandidates: [],
   isTruncated: false,
   savedMagnetIds: [],
   /** In a re-crop, the crop that the magnet has now. */
