@@ -8,12 +8,10 @@ export const GROUPINGS = ["all", "month", "place"];
 
 /** Returns `magnets` ordered by the ISO timestamp in `field`, the latest first. */
 export function sortLatestFirst(magnets, field) {
-  return [...magnets].sort((first, second) => {
-    if (first[field] === second[field]) {
-      return 0;
-    }
-    return first[field] < second[field] ? 1 : -1;
-  });
+  // Sorting the timestamps themselves needs no comparator, which is slow to call without a JIT.
+  const magnetsByTimestamp = groupByKey(magnets, (magnet) => magnet[field]);
+  const timestamps = [...magnetsByTimestamp.keys()].sort().reverse();
+  return timestamps.flatMap((timestamp) => magnetsByTimestamp.get(timestamp));
 }
 
 function groupByMonth(magnets) {
