@@ -1,9 +1,9 @@
 import memoize from "lodash/memoize";
 import { memoizeByReference } from "@/utils/memoizeByReference";
 
-// Latin and Greek letters, combining accents, typographic punctuation and the emoji selector.
+// The emoji selector, Latin and Greek letters, combining accents and typographic punctuation.
 // Kana, Hangul and Cyrillic stay composed, because their marks make different letters.
-const FOLDABLE_CHARACTERS = /[\u00df-\u03ce\u1e00-\u201f]|\ufe0f/g;
+const FOLDABLE_CHARACTERS = /[\ufe0f\u00df-\u03ce\u1e00-\u201f]/g;
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}]/gu;
 const TERM_SEPARATORS = /[ ,、。]/;
 const HIRAGANA = /[ぁ-ゖ]/g;
