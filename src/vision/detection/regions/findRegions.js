@@ -26,20 +26,21 @@ const LEVELS = [
   { minEdge: 18, minColor: 14, openingRadius: 1 },
 ];
 
-const PRINT_AREA_SHARE = { min: 0.6, max: 0.98 };
+const PRINT_AREA_SHARE = { min: 0.5, max: 0.98 };
 const MIN_ENCLOSURE_SHARE = 0.01;
+const MIN_PRINT_SOLIDITY = 0.7;
 const CONVEX_SOLIDITY = 0.9;
 
-/** A convex, strongly coloured proposal inside `region`, which may have a pale border around it. */
+/** The coloured part inside `region`, which may have a pale border around it. */
 function findPrint(region, prints) {
   const innerPrints = prints.filter(
     (print) =>
-      print.solidity > CONVEX_SOLIDITY &&
+      print.solidity > MIN_PRINT_SOLIDITY &&
       print.area > PRINT_AREA_SHARE.min * region.area &&
       print.area < PRINT_AREA_SHARE.max * region.area &&
       isPartOf(print, region),
   );
-  return maxBy(innerPrints, "compactness");
+  return maxBy(innerPrints, ({ area, solidity }) => area / solidity);
 }
 
 async function proposeRegions(cv, evidence, checkpoint) {

@@ -27,7 +27,7 @@ function isOnFrame({ x, y }, { width, height }) {
   return Math.min(x, y, width - x, height - y) < FRAME_MARGIN_PIXELS;
 }
 
-/** How far the evidence at and just inside the boundary exceeds the evidence outside it. */
+/** How far the evidence just inside the boundary (negative offsets) exceeds that outside it. */
 function getContrast(ray, { readEdge, readColor }) {
   const edge = Math.max(readEdge(ray, 1), readEdge(ray, 0), readEdge(ray, -1), readEdge(ray, -2.5));
   const edgeContrast = edge - Math.min(readEdge(ray, 3), readEdge(ray, 5));
