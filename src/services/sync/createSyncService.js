@@ -16,15 +16,15 @@ export function createSyncService(dependencies) {
     createStatusTracker(dependencies);
   const runEndEmitter = createEmitter();
   const enqueue = pLimit(1);
-  let syncController = null;
+  // Shared by the running sync and those that wait in the queue.
+  let syncController = new AbortController();
   let waitingSync = null;
 
   async function executeSync(options) {
     let outcome = { state: "off" };
     if (isSyncAllowed(settings.getSettings())) {
-      syncController = new AbortController();
       updateStatus({ isRunning: true });
-      outcome = await createRun(dependencies, { ...options, signal: syncController.signal })
+      outcome = await createRun(dependencies, options)
         .then(runSync)
         .catch((error) => ({ state: "error", errorCode: error.code }));
     }
@@ -36,15 +36,22 @@ export function createSyncService(dependencies) {
 
   /** Resolves to the status after a run. The requests made during a run share the next one. */
   function requestSync() {
+    const { signal } = syncController;
     waitingSync ??= enqueue(() => {
       waitingSync = null;
-      return executeSync();
+      return executeSync({ signal });
     });
     return waitingSync;
   }
 
   function retrySync() {
-    return enqueue(executeSync, { ignoresBackoff: true });
+    return enqueue(executeSync, { signal: syncController.signal, ignoresBackoff: true });
+  }
+
+  function abortRequestedSyncs() {
+    syncController.abort();
+    syncController = new AbortController();
+    waitingSync = null;
   }
 
   /** Call only from a tap, because it can show the platform's consent prompt. */
@@ -58,7 +65,7 @@ export function createSyncService(dependencies) {
 
   async function disableSync() {
     await settings.updateSettings({ syncEnabled: false });
-    syncController?.abort();
+    abortRequestedSyncs();
   }
 
   /** Agrees to merge with the `accountId` of a "mergeRequired" or "accountChanged" status. */
@@ -74,9 +81,9 @@ export function createSyncService(dependencies) {
 
   /** Call only from a tap. `onProgress` receives `{ phase, completedCount, totalCount }`. */
   function importCollection({ signal = new AbortController().signal, onProgress } = {}) {
-    syncController?.abort();
+    abortRequestedSyncs();
     const summary = enqueue(() => createRun(dependencies, { signal, onProgress }).then(runImport));
-    enqueue(executeSync);
+    requestSync();
     return summary;
   }
 

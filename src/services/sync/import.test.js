@@ -1,5 +1,6 @@
 import { TRANSFER_CONCURRENCY } from "@/constants/sync";
 import { getImageKey } from "@/domain/sync/cloudKeys";
+import { FAKE_ACCOUNT_ID } from "../../../dev/fakeCloudStore";
 import {
   createTestBoard,
   createTestMagnet,
@@ -121,6 +122,23 @@ test("cancelling does not wait for a cloud that never answers", async () => {
   });
 });
 
+test("an import takes over the downloads of a running sync and of a waiting one", async () => {
+  const { device } = await createImportCase();
+  const onProgress = jest.fn();
+  await device.sync.startFresh();
+  const summary = new Promise((resolve) =>
+    runBeforeCall(device, "list", () => {
+      device.sync.requestSync();
+      resolve(device.sync.importCollection({ onProgress }));
+    }),
+  );
+
+  await device.sync.approveAccount(FAKE_ACCOUNT_ID);
+  await summary;
+
+  expect(onProgress).toHaveBeenCalledTimes(3 * MAGNET_COUNT + 2);
+});
+
 test("importing twice merges by id and keeps the local magnets", async () => {
   const { device } = await createImportCase();
   await createTestMagnet(device);
@@ -171,6 +189,18 @@ test("an import from a different account still asks before uploading to it", asy
   await device.sync.importCollection();
 
   expect((await device.sync.requestSync()).state).toBe("accountChanged");
+});
+
+test("a first import drops what a cancelled one copied from another account", async () => {
+  const { cloud, device } = await createImportCase();
+  await importUntil(device, "images");
+  const { cloud: otherCloud } = await createSyncedPair();
+  cloud.configure({ accountId: "different" });
+  cloud.importSnapshot(await otherCloud.exportSnapshot());
+
+  await device.sync.importCollection();
+
+  expect(await getMagnetNames(device)).toEqual(["Colosseum"]);
 });
 
 test("an import does not bring the Collector unlock", async () => {

@@ -3,12 +3,18 @@ import { clearOutbox } from "@/repositories/outbox";
 import { clearRecords, findRecords, TABLE_NAMES } from "@/repositories/records";
 import { listVersions } from "@/repositories/versions";
 
-// Present while every local record is a copy made by an unfinished import during onboarding.
+// Holds an account id while every local record is a copy that an unfinished import made from that
+// account during onboarding.
 const PARTIAL_IMPORT_KEY = "partialImport";
 
-export async function flagPartialImport(connection) {
+/** Discards the copies from any other account first, because sync would upload them to this one. */
+export async function flagPartialImport(unitOfWork, accountId) {
+  const { connection } = unitOfWork;
+  if ((await getMetadata(connection, PARTIAL_IMPORT_KEY)) !== accountId) {
+    await discardPartialImport(unitOfWork);
+  }
   if ((await listVersions(connection)).length === 0) {
-    await setMetadata(connection, PARTIAL_IMPORT_KEY, "true");
+    await setMetadata(connection, PARTIAL_IMPORT_KEY, accountId);
   }
 }
 

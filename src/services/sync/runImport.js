@@ -42,7 +42,7 @@ async function importCurrentAccount(run) {
     throw new AppError("cloudEmpty", "The cloud holds no live magnet or board");
   }
   if (!run.settings.getSettings().onboardingCompleted) {
-    await run.database.runTransaction(flagPartialImport);
+    await run.collection.commitChanges((unitOfWork) => flagPartialImport(unitOfWork, accountId));
   }
 
   // No key is skipped, so an import examines the files that sync has rejected once more.
