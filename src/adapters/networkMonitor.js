@@ -7,8 +7,16 @@ function isReachable({ isConnected, isInternetReachable }) {
 export const networkMonitor = {
   isOnline: async () => isReachable(await getNetworkStateAsync()),
 
+  /** Reports changes only. Android also sends an event for each change of signal strength. */
   addListener(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isReachable(state)));
+    let wasOnline = null;
+    const subscription = addNetworkStateListener((state) => {
+      const isOnline = isReachable(state);
+      if (isOnline !== wasOnline) {
+        wasOnline = isOnline;
+        listener(isOnline);
+      }
+    });
     return () => subscription.remove();
   },
 };

@@ -20,7 +20,7 @@ export function useCollectorPrice() {
   useEffect(
     () =>
       purchases.addNetworkListener((isOnline) => {
-        // Android also reports changes of signal strength, which must not disable Buy.
+        // The first event can repeat the current state, which must not disable Buy.
         const wasOnline = result.status !== "offline";
         if (isOnline !== wasOnline) {
           reloadPrice();
