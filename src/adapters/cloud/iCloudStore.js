@@ -11,6 +11,8 @@ import {
 const IDENTITY_STORAGE_KEY = "iCloudIdentityToken";
 const EMPTY_LISTING_RETRY_COUNT = 3;
 const EMPTY_LISTING_RETRY_DELAY_MS = 2000;
+// If two devices create one name, iCloud keeps both and renames the second, as in "name 2.json".
+const CONFLICT_COPY_PATTERN = / \d+\.\w+$/;
 
 const APP_ERROR_CODES = {
   NoContainer: "cloudNoAccount",
@@ -63,7 +65,9 @@ export function createICloudStore(
   /** On a new installation the listing is empty until iCloud has fetched the container's index. */
   async function listFiles(remainingRetryCount) {
     const items = await callICloud(nativeModule.listFiles());
-    const files = items.filter(({ isDirectory }) => !isDirectory);
+    const files = items.filter(
+      ({ name, isDirectory }) => !isDirectory && !CONFLICT_COPY_PATTERN.test(name),
+    );
     if (files.length > 0 || remainingRetryCount === 0) {
       return files;
     }

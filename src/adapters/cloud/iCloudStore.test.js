@@ -26,6 +26,13 @@ test("list retries an empty first listing", async () => {
   expect(await store.list()).toHaveLength(1);
 });
 
+test("list omits the copy that iCloud keeps when two devices write one key", async () => {
+  await store.put("a.json", BYTES);
+  iCloud.files.set("a 2.json", iCloud.files.get("a.json"));
+
+  expect(await store.list()).toMatchObject([{ key: "a.json" }]);
+});
+
 test("a file that waits for the iCloud server is listed as not uploaded", async () => {
   iCloud.uploadErrorCode = "NSCocoaErrorDomain:4355";
 
