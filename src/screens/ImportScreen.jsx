@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AppButton } from "@/components/button/AppButton";
 import { BackButton } from "@/components/button/BackButton";
+import { TextButton } from "@/components/button/TextButton";
 import { EmptyPlaceholder } from "@/components/common/EmptyPlaceholder";
 import { Screen } from "@/components/common/Screen";
 import { ScreenFooter } from "@/components/common/ScreenFooter";
@@ -19,6 +20,7 @@ export function ImportScreen({ navigation }) {
   const updateSettings = useSettingsUpdate();
   const onboardingCompleted = useSettingsStore((settings) => settings.onboardingCompleted);
   const { step, progress, errorCode, summary, startImport, cancelImport } = useImport();
+  const isRunning = step === "running";
   const isDone = step === "done";
 
   function openLibrary() {
@@ -34,16 +36,20 @@ export function ImportScreen({ navigation }) {
   useEffect(() => navigation.setOptions({ gestureEnabled: !isDone }), [navigation, isDone]);
 
   const retryLabel = t(errorCode === "cancelled" ? "import.resume" : "common.retry");
+  // Cancel is in the header, where the second tap of a double tap on one of these cannot reach it.
   const buttonsByStep = {
     intro: { label: t("import.start"), onPress: startImport },
-    running: { label: t("common.cancel"), variant: "tonal", onPress: cancelImport },
     stopped: { label: retryLabel, onPress: startImport },
     done: { label: t("import.openLibrary"), onPress: openLibrary },
   };
 
   return (
     <Screen>
-      <ScreenHeader title={t("import.title")} left={!isDone && <BackButton />} />
+      <ScreenHeader
+        title={t("import.title")}
+        left={!isDone && <BackButton />}
+        right={isRunning && <TextButton label={t("common.cancel")} onPress={cancelImport} />}
+      />
       {step === "intro" && (
         <EmptyPlaceholder
           illustration="cloud"
@@ -51,12 +57,10 @@ export function ImportScreen({ navigation }) {
           message={t("import.introMessage")}
         />
       )}
-      {step === "running" && <ImportProgress progress={progress} />}
+      {isRunning && <ImportProgress progress={progress} />}
       {step === "stopped" && <ImportStopped errorCode={errorCode} />}
       {isDone && <ImportSummary summary={summary} />}
-      <ScreenFooter>
-        <AppButton {...buttonsByStep[step]} />
-      </ScreenFooter>
+      <ScreenFooter>{!isRunning && <AppButton {...buttonsByStep[step]} />}</ScreenFooter>
     </Screen>
   );
 }

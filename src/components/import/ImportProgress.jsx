@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { StyleSheet, View } from "react-native";
 import ProgressBar from "react-native-progress/Bar";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -23,6 +24,8 @@ export function ImportProgress({ progress: { phase, completedCount, totalCount }
   const { start, length } = PHASE_RANGES[phase];
   const fraction = isCounted ? start + (length * completedCount) / totalCount : start;
   const phaseLabel = t(`import.phases.${phase}`);
+  // A locked screen would suspend the import. The release rejects if Android ended the activity.
+  useKeepAwake("import", { suppressDeactivateWarnings: true });
 
   return (
     <EmptyPlaceholder
