@@ -2,8 +2,8 @@ import sum from "lodash/sum";
 import { transformPoints } from "@/utils/geometry/homography";
 import { mapEdges } from "@/utils/geometry/polygon";
 
-// Lens distortion and manufacturing turn even a perfectly measured side by about 0.15°.
-const MIN_ANGLE_ERROR = 0.0025;
+// Lens distortion and manufacturing turn even a perfectly measured side by about 0.25°.
+const MIN_ANGLE_ERROR = 0.004;
 
 // A side may deviate by this angle in radians, plus twice its error, in a true rectangle.
 const MAX_SIDE_DEVIATION = 0.03;
