@@ -9,7 +9,8 @@ import {
 } from "../../../test/layoutItems";
 import { computeLayout, LAYOUT_NAMES } from ".";
 
-const PROPERTY_OPTIONS = { seed: 4, numRuns: 40 };
+// Shrinking a counterexample of 100 magnets takes many minutes, so a failure is reported as found.
+const PROPERTY_OPTIONS = { seed: 4, numRuns: 40, endOnFailure: true };
 
 const itemFieldsArbitrary = fc.record({
   aspectRatio: fc.integer({ min: -20, max: 20 }).map((step) => 4 ** (step / 20)),

@@ -1,8 +1,8 @@
 import sumBy from "lodash/sumBy";
 import times from "lodash/times";
 import { fitSize } from "@/utils/fitSize";
+import { getRemainingLimit, growBoxes } from "./boxSpacing";
 import { arrangeGrid } from "./grid";
-import { growBoxes } from "./growBoxes";
 import {
   AREA_HEIGHT,
   AREA_WIDTH,
@@ -14,12 +14,15 @@ import {
 // The rings are built around the origin with an outer radius of 1, then scaled to the area.
 // `spacing` is the least distance between neighbours on a ring.
 
+/** Up to this many magnets form one ring with an empty centre. */
+const MAX_HOLLOW_RING_COUNT = 7;
 const MAX_SINGLE_RING_COUNT = 16;
 const MAX_SPACING = 2;
 /** Rings are further apart than neighbours are, so that each ring is distinct. */
-const RING_PITCH_RATIO = 1.2;
-const MAX_LONG_EDGE_RATIO = 0.88;
+const RING_PITCH_RATIO = 1.28;
+const MAX_LONG_EDGE_RATIO = 0.92;
 const SPACE_FILL_RATIO = 0.96;
+const CENTER_FILL_RATIO = 0.85;
 
 /** Returns the rings `{ radius, capacity }`, outermost first. */
 function listRings(spacing, maxRingCount) {
@@ -55,11 +58,7 @@ function getMaxRadius({ x, y, width, height }, longEdge) {
   );
 }
 
-/** One ring, clockwise from the top, or concentric rings when it would be crowded. */
-export function arrangeCircle(items) {
-  if (items.length === 1) {
-    return arrangeGrid(items);
-  }
+function arrangeRings(items) {
   const maxRingCount = items.length <= MAX_SINGLE_RING_COUNT ? 1 : Infinity;
   const spacing = findLargestSize(
     MAX_SPACING,
@@ -77,4 +76,30 @@ export function arrangeCircle(items) {
     y: AREA_HEIGHT / 2 + y * radius,
     longEdge: clampLongEdge(longEdges[index] * radius),
   }));
+}
+
+/** Returns the slot of `item` at the centre, as large as the space inside `ringSlots` allows. */
+function createCenterSlot(item, ringSlots) {
+  const center = { x: AREA_WIDTH / 2, y: AREA_HEIGHT / 2 };
+  const box = { ...center, ...fitSize(item.aspectRatio, 1) };
+  const limits = ringSlots.map((slot) =>
+    getRemainingLimit(box, { ...slot, ...fitSize(slot.item.aspectRatio, 1), size: slot.longEdge }),
+  );
+  return { item, ...center, longEdge: clampLongEdge(Math.min(...limits) * CENTER_FILL_RATIO) };
+}
+
+/**
+ * One ring, clockwise from the top. A wide ring has the first of `items` at its centre, and a
+ * crowded one becomes concentric rings.
+ */
+export function arrangeCircle(items) {
+  if (items.length === 1) {
+    return arrangeGrid(items);
+  }
+  if (items.length <= MAX_HOLLOW_RING_COUNT || items.length > MAX_SINGLE_RING_COUNT) {
+    return arrangeRings(items);
+  }
+  const [centerItem, ...ringItems] = items;
+  const ringSlots = arrangeRings(ringItems);
+  return [createCenterSlot(centerItem, ringSlots), ...ringSlots];
 }

@@ -60,6 +60,20 @@ test("rowsByPlace wraps a long row without mixing places", () => {
   expect(rows.at(-1)).toEqual(["Rome"]);
 });
 
+test("rowsByPlace wraps a long row into rows of similar length", () => {
+  const items = createLayoutItems(30, (index) => ({
+    aspectRatio: 1,
+    place: index < 8 ? "Kyoto" : "Rome",
+  }));
+  const [firstRow, secondRow] = listRows("rowsByPlace", items, "place");
+  expect([firstRow.length, secondRow.length]).toEqual([4, 4]);
+});
+
+test("rowsByPlace centres each row", () => {
+  const items = createItemsWith("place", ["Kyoto", "Rome", "Rome", "Rome"]);
+  expect(computeLayout("rowsByPlace", items)[0].x).toBeCloseTo(0.5);
+});
+
 test("rowsByPlace shares rows where 8 places would form a thin column", () => {
   expect(listRows("rowsByPlace", createLayoutItems(8), "place").length).toBeLessThan(6);
 });
@@ -83,6 +97,20 @@ test("timeline gives each month one row, oldest first, with no date last", () =>
   ]);
 });
 
+test("timeline puts each later month further right", () => {
+  const transforms = computeLayout(
+    "timeline",
+    createLayoutItems(5, () => ({ aspectRatio: 1 })),
+  );
+  expect(transforms).toEqual(sortBy(transforms, "x"));
+});
+
+test("scatter gives magnets of one shape similar sizes", () => {
+  const items = createLayoutItems(20, () => ({ aspectRatio: 1 }));
+  const scales = computeLayout("scatter", items, 1).map(({ scale }) => scale);
+  expect(Math.max(...scales) / Math.min(...scales)).toBeLessThan(1.25);
+});
+
 test("scatter depends on its seed alone", () => {
   const items = createLayoutItems(9);
   expect(computeLayout("scatter", items, 1)).toEqual(computeLayout("scatter", items, 1));
@@ -99,6 +127,11 @@ test("scatter uses the rotation range of ±15°", () => {
 
 test("circle puts 6 magnets at one distance from the centre", () => {
   expect(listRadii(computeLayout("circle", createLayoutItems(6)))).toHaveLength(1);
+});
+
+test("circle puts the first of 12 magnets at the centre of one ring", () => {
+  const radii = listRadii(computeLayout("circle", createLayoutItems(12)));
+  expect(radii).toEqual(["0.000000", expect.any(String)]);
 });
 
 test("circle puts 40 magnets on concentric rings", () => {

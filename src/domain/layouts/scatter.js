@@ -1,18 +1,22 @@
+import mean from "lodash/mean";
 import sortBy from "lodash/sortBy";
 import times from "lodash/times";
 import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
 import { mersenne } from "pure-rand/generator/mersenne";
-import { clampNumber, getRotatedSize } from "@/domain/board/geometry";
+import { getRotatedSize } from "@/domain/board/geometry";
 import { fitSize } from "@/utils/fitSize";
-import { growBoxes } from "./growBoxes";
+import { growBoxes, separateBoxes } from "./boxSpacing";
 import { AREA_HEIGHT, AREA_WIDTH, clampLongEdge, getEqualShareEdge } from "./layoutArea";
 
 const MAX_ROTATION_DEGREES = 15;
 /** The furthest that a point moves from its cell's centre, as a fraction of the cell. */
-const MAX_JITTER_RATIO = 0.13;
-const MAX_LONG_EDGE_RATIO = 0.92;
-const MAX_LONG_EDGE = 0.75;
-const SPACE_FILL_RATIO = 0.97;
+const MAX_JITTER_RATIO = 0.18;
+/** The edge of a square magnet, relative to that of an equal share of the area. */
+const SIZE_RATIO = 0.78;
+const MAX_SIZE = 0.56;
+/** An oblong magnet gets the area of a square one, until it is this many times as long. */
+const MAX_ELONGATION = 1.4;
+const SPACE_FILL_RATIO = 0.98;
 
 /** Returns a point in each cell of a brick pattern, in reading order. */
 function createJitteredPoints(pointCount, rowCount, getRandomOffset) {
@@ -36,35 +40,32 @@ function createJitteredPoints(pointCount, rowCount, getRandomOffset) {
   }).flat();
 }
 
-/** Shuffled and turned, with each magnet as large as its neighbours allow. */
+function createBox(item, { x, y }, rotation) {
+  const { aspectRatio } = item;
+  const elongation = Math.min(MAX_ELONGATION, Math.sqrt(Math.max(aspectRatio, 1 / aspectRatio)));
+  const { width, height } = getRotatedSize(fitSize(aspectRatio, elongation), rotation);
+  return { item, x, y, width, height, rotation, elongation };
+}
+
+/** Shuffled and turned, at similar sizes, as large as the neighbours of each magnet allow. */
 export function arrangeScatter(items, seed) {
   const generator = mersenne(seed);
   const getRandomOffset = (maxOffset) => (2 * uniformFloat64(generator) - 1) * maxOffset;
   const shareEdge = getEqualShareEdge(items.length);
   const rowCount = Math.min(items.length, Math.ceil(AREA_HEIGHT / shareEdge));
   const points = createJitteredPoints(items.length, rowCount, getRandomOffset);
-  const boxes = sortBy(items, () => getRandomOffset(1)).map((item, index) => {
-    const rotation = getRandomOffset(MAX_ROTATION_DEGREES);
-    const { width, height } = getRotatedSize(fitSize(item.aspectRatio, 1), rotation);
-    return { item, rotation, width, height, ...points[index] };
-  });
-  const longEdges = growBoxes(boxes, Math.min(MAX_LONG_EDGE, shareEdge * MAX_LONG_EDGE_RATIO));
+  const initialBoxes = sortBy(items, () => getRandomOffset(1)).map((item, index) =>
+    createBox(item, points[index], getRandomOffset(MAX_ROTATION_DEGREES)),
+  );
+  // A first round at a size that is too large measures the size that these shapes can reach.
+  const trialSize = Math.min(MAX_SIZE, shareEdge * SIZE_RATIO);
+  const trialBoxes = separateBoxes(initialBoxes, trialSize);
+  const maxSize = clampLongEdge((trialSize + mean(growBoxes(trialBoxes, trialSize))) / 2);
+  const boxes = separateBoxes(trialBoxes, maxSize);
+  const sizes = growBoxes(boxes, maxSize);
 
-  return boxes.map((box, index) => {
-    const freeLongEdge = Math.min(
-      longEdges[index] * SPACE_FILL_RATIO,
-      (2 * Math.min(box.x, AREA_WIDTH - box.x)) / box.width,
-      (2 * Math.min(box.y, AREA_HEIGHT - box.y)) / box.height,
-    );
-    const longEdge = clampLongEdge(freeLongEdge);
-    const halfWidth = (box.width * longEdge) / 2;
-    const halfHeight = (box.height * longEdge) / 2;
-    return {
-      item: box.item,
-      x: clampNumber(box.x, halfWidth, AREA_WIDTH - halfWidth),
-      y: clampNumber(box.y, halfHeight, AREA_HEIGHT - halfHeight),
-      longEdge,
-      rotation: box.rotation,
-    };
+  return boxes.map(({ item, x, y, rotation, elongation }, index) => {
+    const longEdge = clampLongEdge(sizes[index] * elongation * SPACE_FILL_RATIO);
+    return { item, x, y, longEdge, rotation };
   });
 }
