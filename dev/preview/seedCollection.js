@@ -3,10 +3,10 @@ import { createSampleCollection } from "../samples/createSampleCollection";
 
 /**
  * Fills a fresh installation as the URL asks, and skips Onboarding:
- * `?magnets=16&boards=2&placements=6&collector&language=ja`.
+ * `?magnets=16&boards=2&collector&language=ja`.
  */
 export async function seedCollection(adapters, urlParameters) {
-  const { magnets, boards = 0, placements, language } = Object.fromEntries(urlParameters);
+  const { magnets, boards = 0, language } = Object.fromEntries(urlParameters);
   if (magnets === undefined) {
     return;
   }
@@ -19,7 +19,6 @@ export async function seedCollection(adapters, urlParameters) {
   await createSampleCollection(services, adapters.assetStore, {
     magnetCount: Number(magnets),
     boardCount: Number(boards),
-    placementCount: placements && Number(placements),
   });
   await services.settings.updateSettings({
     onboardingCompleted: true,

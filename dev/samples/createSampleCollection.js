@@ -1,18 +1,9 @@
 import { Asset } from "expo-asset";
 import times from "lodash/times";
 import { createCutoutName, createPhotoName } from "@/domain/assetNames";
-import { computeLayout } from "@/domain/layouts";
 import { DEFAULT_CROP_OPTIONS } from "@/vision/cropOptions";
+import { SAMPLE_BOARDS } from "./sampleBoards";
 import { SAMPLE_MAGNETS } from "./sampleMagnets";
-
-const SCATTER_SEED = 5;
-
-const SAMPLE_BOARDS = [
-  { name: "Kitchen", backgroundRef: "steel", startIndex: 0, magnetCount: 9 },
-  { name: "Favourites", backgroundRef: "mint", startIndex: 0, magnetCount: 3 },
-  { name: "Japan 2024", backgroundRef: "cream", startIndex: 6, magnetCount: 3 },
-  { name: "Far from home", backgroundRef: "cork", startIndex: 9, magnetCount: 7 },
-];
 
 async function copyAsset(source, assetStore, name) {
   const response = await fetch(Asset.fromModule(source).uri);
@@ -29,17 +20,16 @@ async function createDraft({ cutout, original, rings, ...fields }, assetStore) {
   };
 }
 
-function arrangeMagnets(magnets) {
-  const items = magnets.map((magnet) => ({ ...magnet, magnetId: magnet.id, scale: 1 }));
-  return computeLayout("scatter", items, SCATTER_SEED);
+/** `magnets` are in the order of SAMPLE_MAGNETS. A pose whose magnet is absent is left out. */
+function createTransforms(poses, magnets) {
+  return Object.entries(poses).flatMap(([sampleId, pose], z) => {
+    const magnet = magnets[SAMPLE_MAGNETS.findIndex(({ id }) => id === sampleId)];
+    return magnet ? [{ magnetId: magnet.id, ...pose, z }] : [];
+  });
 }
 
-/**
- * Saves `magnetCount` magnets, repeating the samples as needed, and up to four boards.
- * `placementCount` overrides the number of magnets on each board.
- */
-export async function createSampleCollection(services, assetStore, options) {
-  const { magnetCount, boardCount, placementCount } = options;
+/** Saves `magnetCount` magnets, repeating the samples as needed, and up to four boards. */
+export async function createSampleCollection(services, assetStore, { magnetCount, boardCount }) {
   const drafts = await Promise.all(
     SAMPLE_MAGNETS.slice(0, magnetCount).map((sample) => createDraft(sample, assetStore)),
   );
@@ -49,8 +39,7 @@ export async function createSampleCollection(services, assetStore, options) {
   for (const sample of SAMPLE_BOARDS.slice(0, boardCount)) {
     const background = { backgroundType: "builtin", backgroundRef: sample.backgroundRef };
     const board = await services.boards.createBoard(sample.name, background);
-    const endIndex = sample.startIndex + (placementCount ?? sample.magnetCount);
-    const boardMagnets = magnets.slice(sample.startIndex, endIndex);
-    await services.boards.saveArrangement(board.id, { transforms: arrangeMagnets(boardMagnets) });
+    const transforms = createTransforms(sample.poses, magnets);
+    await services.boards.saveArrangement(board.id, { transforms });
   }
 }
