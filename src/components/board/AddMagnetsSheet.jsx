@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppButton } from "@/components/button/AppButton";
 import { EmptyPlaceholder } from "@/components/common/EmptyPlaceholder";
 import { SheetModal } from "@/components/sheet/SheetModal";
@@ -11,6 +13,7 @@ import { MagnetPicker } from "./MagnetPicker";
 
 function AvailableMagnets({ editor, onAdd, onCapture }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const magnetsById = useCollectionStore(({ magnets }) => magnets);
   // Read once, so that the list does not change while the sheet closes.
   const [presentIds] = useState(
@@ -26,15 +29,17 @@ function AvailableMagnets({ editor, onAdd, onCapture }) {
   }
   const isLibraryEmpty = magnetsById.size === 0;
   return (
-    <EmptyPlaceholder
-      illustration="emptyLibrary"
-      title={t(isLibraryEmpty ? "magnetPicker.emptyLibraryTitle" : "magnetPicker.allAddedTitle")}
-      message={t(
-        isLibraryEmpty ? "magnetPicker.emptyLibraryMessage" : "magnetPicker.allAddedMessage",
-      )}
-    >
-      <AppButton icon="camera-outline" label={t("magnetPicker.capture")} onPress={onCapture} />
-    </EmptyPlaceholder>
+    <View style={[styles.placeholder, { paddingBottom: insets.bottom }]}>
+      <EmptyPlaceholder
+        illustration="emptyLibrary"
+        title={t(isLibraryEmpty ? "magnetPicker.emptyLibraryTitle" : "magnetPicker.allAddedTitle")}
+        message={t(
+          isLibraryEmpty ? "magnetPicker.emptyLibraryMessage" : "magnetPicker.allAddedMessage",
+        )}
+      >
+        <AppButton icon="camera-outline" label={t("magnetPicker.capture")} onPress={onCapture} />
+      </EmptyPlaceholder>
+    </View>
   );
 }
 
@@ -58,6 +63,7 @@ export function AddMagnetsSheet({ isVisible, editor, onClose }) {
   return (
     <SheetModal
       isFullHeight
+      hasDraggableContent
       isVisible={isVisible}
       title={t("boardEditor.addMagnets")}
       onClose={onClose}
@@ -66,3 +72,7 @@ export function AddMagnetsSheet({ isVisible, editor, onClose }) {
     </SheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1 },
+});
