@@ -16,10 +16,10 @@ export function setPickedPhoto(pickedPhoto) {
   useCaptureStore.setState({ pickedPhoto, photo: pickedPhoto.photo });
 }
 
-/** Scrolls Review's cards to `candidate`. */
-export function revealCandidate(candidate) {
+/** Scrolls Review's cards to the candidate with `candidateId`. */
+export function revealCandidate(candidateId) {
   useCaptureStore.setState(({ candidates }) => ({
-    revealedIndex: candidates.findIndex(({ id }) => id === candidate.id),
+    revealedIndex: candidates.findIndex(({ id }) => id === candidateId),
   }));
 }
 

@@ -15,7 +15,7 @@ import { ReviewLayout } from "./ReviewLayout";
 /** Review of a new photo: choose which of its magnets to save. */
 export function CaptureReview() {
   const { t } = useTranslation();
-  const { session, candidates, removedCandidates, savedMagnetIds } = useCaptureStore();
+  const { session, candidates, undoSteps, savedMagnetIds } = useCaptureStore();
   const { toggleCandidate } = useCandidateActions();
   const saving = useSaveSelected();
   const selectedCandidates = candidates.filter(({ isSelected }) => isSelected);
@@ -24,7 +24,7 @@ export function CaptureReview() {
 
   function toggleAndReveal(candidate) {
     toggleCandidate(candidate);
-    revealCandidate(candidate);
+    revealCandidate(candidate.id);
   }
 
   function renderFooter() {
@@ -51,7 +51,7 @@ export function CaptureReview() {
         title={t("review.title")}
         headerAction={
           <>
-            {removedCandidates.length > 0 && (
+            {undoSteps.length > 0 && (
               <TextButton label={t("review.undo")} onPress={session.undoRemoval} />
             )}
             <ReviewHelp />

@@ -19,8 +19,7 @@ export function useAreaMarking() {
 
   const [submitArea, isSubmitting] = useAsyncAction(async (addArea) => {
     try {
-      await addArea();
-      revealCandidate(session.getState().candidates.at(-1));
+      revealCandidate(await addArea());
       stopMarking();
     } catch (areaError) {
       updateState({ error: areaError });

@@ -1,9 +1,11 @@
 import differenceBy from "lodash/differenceBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
+import unionBy from "lodash/unionBy";
 import pMap from "p-map";
 import { MAX_CANDIDATE_COUNT } from "@/constants/vision";
 import { AppError } from "@/domain/AppError";
+import { isSameMagnet } from "@/domain/capture/isSameMagnet";
 import { createReviewSession, createSessionCandidate } from "./reviewSession";
 
 /** Detects the magnets in a picked photo. The session takes over the photo's `release`. */
@@ -18,28 +20,39 @@ export function startCaptureSession(dependencies, { photo, release }) {
     return createSessionCandidate(lastCandidateId, crop);
   }
 
-  function insertCandidate(candidate) {
-    setState({ candidates: sortBy([...getState().candidates, candidate], "id") });
-    session.cutoutQueue.scheduleCutout(candidate.id);
+  /** Each of `newCandidates` replaces any candidate with the same id. */
+  function insertCandidates(newCandidates) {
+    setState({ candidates: sortBy(unionBy(newCandidates, getState().candidates, "id"), "id") });
+    newCandidates.forEach(({ id }) => session.cutoutQueue.scheduleCutout(id));
   }
 
+  /** Removes the matching candidates in one undo step, and returns them. */
+  function removeCandidates(isMatch) {
+    const { candidates, undoSteps } = getState();
+    const [matches, others] = partition(candidates, isMatch);
+    if (matches.length > 0) {
+      setState({ candidates: others, undoSteps: [...undoSteps, matches] });
+    }
+    return matches;
+  }
+
+  /** An area marked over existing candidates corrects them, so it replaces them. */
   function addCrop(crop) {
-    if (getState().candidates.length >= MAX_CANDIDATE_COUNT) {
+    const [replacedCandidate] = removeCandidates((candidate) => isSameMagnet(candidate, crop));
+    if (!replacedCandidate && getState().candidates.length >= MAX_CANDIDATE_COUNT) {
       throw new AppError("candidateLimit", `A photo has at most ${MAX_CANDIDATE_COUNT} candidates`);
     }
-    insertCandidate(createNextCandidate(crop));
-  }
-
-  function removeCandidate(candidateId) {
-    const { candidates, removedCandidates } = getState();
-    const [matches, others] = partition(candidates, { id: candidateId });
-    setState({ candidates: others, removedCandidates: [...removedCandidates, ...matches] });
+    const candidate = replacedCandidate
+      ? createSessionCandidate(replacedCandidate.id, crop)
+      : createNextCandidate(crop);
+    insertCandidates([candidate]);
+    return candidate.id;
   }
 
   function undoRemoval() {
-    const { removedCandidates } = getState();
-    setState({ removedCandidates: removedCandidates.slice(0, -1) });
-    removedCandidates.slice(-1).forEach(insertCandidate);
+    const { undoSteps } = getState();
+    setState({ undoSteps: undoSteps.slice(0, -1) });
+    insertCandidates(undoSteps.at(-1) ?? []);
   }
 
   function setSelected(candidateIds, isSelected) {
@@ -66,7 +79,7 @@ export function startCaptureSession(dependencies, { photo, release }) {
 
   return {
     ...session.actions,
-    removeCandidate,
+    removeCandidate: (candidateId) => removeCandidates(({ id }) => id === candidateId),
     undoRemoval,
     setSelected,
     /** Saved candidates leave the session. Those past the free limit stay selected. */

@@ -1,6 +1,7 @@
 import { FREE_MAGNET_LIMIT } from "@/constants/limits";
 import { MAX_CANDIDATE_COUNT } from "@/constants/vision";
 import { getShadowName, getThumbnailName } from "@/domain/assetNames";
+import { getRectangleCorners } from "@/utils/geometry/quad";
 import {
   startCapture,
   startSettledCapture,
@@ -15,6 +16,9 @@ const QUAD = [
   { x: 0.75, y: 0.83 },
   { x: 0.17, y: 0.7 },
 ];
+// The fake's magnets lie in a row from y = 0.4 to 0.6.
+const EMPTY_REGION = { x: 0.1, y: 0.1, width: 0.2, height: 0.2 };
+const FIRST_MAGNET_REGION = { x: 0.1, y: 0.3, width: 0.3, height: 0.4 };
 
 let services;
 let assetStore;
@@ -49,6 +53,53 @@ describe("reviewing", () => {
 
     expect(session.getState().candidates).toEqual(candidates);
   });
+});
+
+describe("marking", () => {
+  test("an area on the empty surface adds a candidate", async () => {
+    const session = await startSettledCapture(services);
+
+    await session.addRegion(EMPTY_REGION);
+
+    expect(session.getState().candidates).toHaveLength(3);
+  });
+
+  test("an area around a candidate replaces it at the same index", async () => {
+    const session = await startSettledCapture(services);
+
+    await session.addRegion(FIRST_MAGNET_REGION);
+
+    expect(session.getState().candidates).toMatchObject([
+      { id: 1, cropQuad: getRectangleCorners(FIRST_MAGNET_REGION) },
+      { id: 2 },
+    ]);
+  });
+
+  test("an area around several fragments replaces them all", async () => {
+    const session = await startSettledCapture(services);
+
+    await session.addQuad(QUAD);
+
+    expect(session.getState().candidates).toMatchObject([{ cropQuad: QUAD }]);
+  });
+
+  test("a replacement is undone in one step", async () => {
+    const session = await startSettledCapture(services);
+    const { candidates } = session.getState();
+    await session.addQuad(QUAD);
+
+    session.undoRemoval();
+
+    expect(session.getState().candidates).toEqual(candidates);
+  });
+
+  test("marked corners get the rectangle mask", async () => {
+    const session = await startSettledCapture(services);
+
+    await session.addQuad(QUAD);
+
+    expect(session.getState().candidates[0].cropOptions.maskMode).toBe("rectangle");
+  });
 
   test("a region without area is refused", async () => {
     const session = await startSettledCapture(services);
@@ -62,7 +113,7 @@ describe("reviewing", () => {
     imageProcessor.magnetCount = MAX_CANDIDATE_COUNT;
     const session = await startSettledCapture(services);
 
-    await expect(session.addQuad(QUAD)).rejects.toMatchObject({ code: "candidateLimit" });
+    await expect(session.addRegion(EMPTY_REGION)).rejects.toMatchObject({ code: "candidateLimit" });
   });
 });
 

@@ -9,9 +9,14 @@ export function startRecropSession(dependencies, magnetId) {
   const { assets, assetStore, imageProcessor, magnets } = dependencies;
   let releaseOriginal = noop;
   const session = createReviewSession(dependencies, {
-    addCrop: (crop) => session.actions.replaceCrop(CANDIDATE_ID, { ...crop, initialCrop: crop }),
+    addCrop,
     releasePhoto: () => releaseOriginal(),
   });
+
+  function addCrop(crop) {
+    session.actions.replaceCrop(CANDIDATE_ID, { ...crop, initialCrop: crop });
+    return CANDIDATE_ID;
+  }
 
   async function openOriginal({ originalPath: name, cropOptions }) {
     // Sync can delete the magnet while its original is on screen.

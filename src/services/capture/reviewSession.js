@@ -10,7 +10,8 @@ export function createSessionCandidate(id, crop) {
 
 /**
  * What a capture and a re-crop share: one photo, its candidates and the files rendered for them.
- * `actions` is the part that screens call. `addCrop(crop)` receives each area that the user marks.
+ * `actions` is the part that screens call. `addCrop(crop)` receives each area that the user marks,
+ * and returns the id of the candidate that it becomes.
  */
 export function createReviewSession(dependencies, { addCrop, releasePhoto }) {
   const { imageProcessor } = dependencies;
@@ -41,7 +42,7 @@ export function createReviewSession(dependencies, { addCrop, releasePhoto }) {
   async function addRegion(region) {
     const { photo } = getState();
     requireValidQuad(getRectangleCorners(region), photo);
-    addCrop(await imageProcessor.detectInRegion(photo, region));
+    return addCrop(await imageProcessor.detectInRegion(photo, region));
   }
 
   /** `corners` may be in any order. */
@@ -49,7 +50,9 @@ export function createReviewSession(dependencies, { addCrop, releasePhoto }) {
     const { photo } = getState();
     const cropQuad = orderPhotoCorners(corners, photo);
     requireValidQuad(cropQuad, photo);
-    addCrop(await imageProcessor.createQuadCandidate(photo, cropQuad));
+    // Corners are marked where detection has failed, so a detected outline must not cut into them.
+    const cropOptions = { maskMode: "rectangle" };
+    return addCrop(await imageProcessor.createQuadCandidate(photo, cropQuad, cropOptions));
   }
 
   function replaceCrop(candidateId, crop) {

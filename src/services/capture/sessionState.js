@@ -10,8 +10,8 @@ export const INITIAL_SESSION_STATE = {
   error: null,
   photo: null,
   candidates: [],
-  /** In the order of their removal. */
-  removedCandidates: [],
+  /** Oldest first. Each step lists the candidates that one action removed or replaced. */
+  undoSteps: [],
   isTruncated: false,
   savedMagnetIds: [],
   /** In a re-crop, the crop that the magnet has now. */
