@@ -34,9 +34,9 @@ function PreviewError({ message }) {
   useAnnouncement(message);
 
   return (
-    <View role="alert" style={styles.content}>
+    <View role="alert" style={styles.error}>
       <AppIcon name="alert-outline" color="error" />
-      <AppText variant="label" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -53,7 +53,7 @@ export function LivePreview({ cutout, error, onRotate }) {
 
   if (error) {
     return (
-      <View style={[styles.card, { height, backgroundColor: colors.errorContainer }]}>
+      <View style={[styles.card, { minHeight: height, backgroundColor: colors.errorContainer }]}>
         <PreviewError message={translateError(error)} />
       </View>
     );
@@ -99,6 +99,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     overflow: "hidden",
   },
-  content: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+  content: { flex: 1, alignItems: "center", justifyContent: "center" },
+  error: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  message: { flex: 1 },
   button: { alignSelf: "center", borderRadius: RADII.pill },
 });

@@ -31,15 +31,20 @@ export function LimitSheet({
   return (
     <SheetModal isVisible={isVisible} title={title} onClose={onClose}>
       <View style={styles.content}>
-        <View style={[styles.previews, { backgroundColor: colors.background }]}>
-          {unsavedCandidates.slice(0, PREVIEW_COUNT).map((candidate) => (
-            <CandidatePreview
-              key={candidate.id}
-              candidate={candidate}
-              maxWidth={PREVIEW_SIZE}
-              maxHeight={PREVIEW_SIZE}
-            />
-          ))}
+        <View style={[styles.card, { backgroundColor: colors.background }]}>
+          <View style={styles.previews}>
+            {unsavedCandidates.slice(0, PREVIEW_COUNT).map((candidate) => (
+              <CandidatePreview
+                key={candidate.id}
+                candidate={candidate}
+                maxWidth={PREVIEW_SIZE}
+                maxHeight={PREVIEW_SIZE}
+              />
+            ))}
+          </View>
+          <AppText variant="captionStrong" color="onSurfaceVariant" align="center">
+            {t("review.unsaved", { count })}
+          </AppText>
         </View>
         <AppText color="onSurfaceVariant" align="center" style={styles.message}>
           {t("review.limit.message", { count, limit: FREE_MAGNET_LIMIT })}
@@ -59,13 +64,12 @@ export function LimitSheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  card: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.card },
   previews: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.lg,
-    paddingVertical: SPACING.lg,
-    borderRadius: RADII.card,
   },
   message: { marginVertical: SPACING.md },
 });

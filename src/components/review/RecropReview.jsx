@@ -5,6 +5,7 @@ import { SectionCard } from "@/components/common/SectionCard";
 import { DiscardGuard } from "@/components/dialog/DiscardGuard";
 import { SPACING } from "@/constants/theme";
 import { useCandidateActions } from "@/hooks/capture/useCandidateActions";
+import { useIsCompactHeight } from "@/hooks/capture/useIsCompactHeight";
 import { useSaveRecrop } from "@/hooks/capture/useSaveRecrop";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCaptureStore } from "@/stores/captureStore";
@@ -13,6 +14,7 @@ import { OutlineLayer } from "./OutlineLayer";
 import { ReviewLayout } from "./ReviewLayout";
 
 const PREVIEW_SIZE = 104;
+const COMPACT_PREVIEW_SIZE = 72;
 
 /** Review of a saved magnet's original: replace its crop and nothing else. */
 export function RecropReview({ magnetId }) {
@@ -20,6 +22,7 @@ export function RecropReview({ magnetId }) {
   const { candidates, storedCrop } = useCaptureStore();
   const { adjustCandidate } = useCandidateActions();
   const [saveRecrop, isSaving] = useSaveRecrop(magnetId);
+  const previewSize = useIsCompactHeight() ? COMPACT_PREVIEW_SIZE : PREVIEW_SIZE;
   const [candidate = {}] = candidates;
   const isLoaded = storedCrop !== null;
   const hasChanges = isLoaded && candidate.cropOptions !== storedCrop.cropOptions;
@@ -43,11 +46,11 @@ export function RecropReview({ magnetId }) {
           <ListRow
             hasChevron
             leading={
-              <View style={styles.preview}>
+              <View style={[styles.preview, { width: previewSize, height: previewSize }]}>
                 <CandidatePreview
                   candidate={candidate}
-                  maxWidth={PREVIEW_SIZE}
-                  maxHeight={PREVIEW_SIZE}
+                  maxWidth={previewSize}
+                  maxHeight={previewSize}
                 />
               </View>
             }
@@ -72,10 +75,5 @@ export function RecropReview({ magnetId }) {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm, marginBottom: SPACING.xs },
-  preview: {
-    width: PREVIEW_SIZE,
-    height: PREVIEW_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  preview: { alignItems: "center", justifyContent: "center" },
 });
