@@ -44,9 +44,18 @@ function decodeImage(uri) {
   });
 }
 
-/** Returns the size in pixels. The file is encoded from pixels alone, so it has no EXIF. */
+/** Android refuses an animation. iOS takes the first frame, also of a HEIC with several images. */
+function createManipulatorContext(image) {
+  try {
+    return ImageManipulator.manipulate(image);
+  } catch (error) {
+    throw new AppError("unreadableImage", "image is not a bitmap", { cause: error });
+  }
+}
+
+/** Returns the size in pixels. Of the source's metadata, only the ICC profile reaches the file. */
 async function writeJpeg(image, destinationUri) {
-  const context = ImageManipulator.manipulate(image);
+  const context = createManipulatorContext(image);
   let renderedImage;
   try {
     renderedImage = await context.renderAsync();
@@ -66,9 +75,6 @@ export function createPhotoSource(assetStore) {
     const image = await decodeImage(uri);
     let size;
     try {
-      if (image.isAnimated) {
-        throw new AppError("unreadableImage", `The manipulator cannot encode the animation ${uri}`);
-      }
       await assetStore.writeWith(name, async (temporaryUri) => {
         size = await writeJpeg(image, temporaryUri);
         // On Android the manipulator reports success when the disk fills up during the write.
@@ -95,8 +101,9 @@ export function createPhotoSource(assetStore) {
       requireCompleteImage(await pickedFile.bytes());
       return { name, ...(await storeImage(asset.uri, name)), ...readPhotoMetadata(asset.exif) };
     } finally {
-      // The picker's copy in the cache still holds the GPS position.
+      // The GPS position is still in the picker's copy, and in the one that iOS's loadAsync caches.
       pickedFile.delete();
+      await Image.clearDiskCache();
     }
   }
 

@@ -17,7 +17,7 @@ const PHOTO_NAME = "photo.jpg";
 const mockFiles = new Map();
 
 jest.mock("react-native", () => ({}));
-jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },
@@ -108,6 +108,28 @@ test("no copy stays in the cache", async () => {
   await photoSource.pickPhoto("library", PHOTO_NAME);
 
   expect([...mockFiles.keys()]).toEqual([STORED_URI]);
+});
+
+test("expo-image's cached copy of the picked file is removed", async () => {
+  await photoSource.pickPhoto("library", PHOTO_NAME);
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test("a HEIC with several images is stored", async () => {
+  Image.loadAsync.mockResolvedValue({ ...decodedImage, isAnimated: true });
+
+  await photoSource.pickPhoto("library", PHOTO_NAME);
+
+  expect(mockFiles.has(STORED_URI)).toBe(true);
+});
+
+test("an image that the manipulator refuses is unreadableImage", async () => {
+  ImageManipulator.manipulate.mockImplementation(() => {
+    throw new Error("The drawable cannot be converted to a bitmap");
+  });
+
+  await expectPickError("library", "unreadableImage");
 });
 
 test("a file that the picker did not copy is never deleted", async () => {
