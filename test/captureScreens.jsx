@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createTestMagnets, createTestServices } from "./factories";
@@ -21,6 +21,15 @@ export async function openReview(magnetCount) {
   await pressControl("Take a photo");
   await screen.findByRole("button", { name: "Adjust magnet 2", busy: false });
   return services;
+}
+
+/** Presses a control once Review accepts touches again after a change of its controls. */
+export async function pressReviewControl(name) {
+  await screen.findByRole("button", { name });
+  await waitFor(() =>
+    expect(screen.getByTestId("review")).not.toHaveStyle({ pointerEvents: "none" }),
+  );
+  await pressControl(name);
 }
 
 export async function layOutStage(testId) {

@@ -27,6 +27,8 @@ export async function waitForPreviews(page, candidateCount) {
 
 /** Converts a point from 0 to 1 across Review's photo to page coordinates. */
 export async function getPagePoint(page, { x, y }) {
+  // Review ignores touches for a moment after its controls change.
+  await expect(page.getByTestId("review")).toHaveCSS("pointer-events", "auto");
   const photo = page.getByRole("img", { name: "Your photo" });
   await (await photo.elementHandle()).waitForElementState("stable");
   const box = await photo.boundingBox();

@@ -1,5 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { fireDrag, layOutStage, listCapturedMagnets, openReview } from "../../test/captureScreens";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  fireDrag,
+  layOutStage,
+  listCapturedMagnets,
+  openReview,
+  pressReviewControl,
+} from "../../test/captureScreens";
 import { pressControl } from "../../test/renderApp";
 
 async function openAdjust() {
@@ -12,7 +18,7 @@ async function openAdjust() {
 
 async function saveAdjustedMagnet(services) {
   await pressControl("Done");
-  await pressControl("Save selected (1)");
+  await pressReviewControl("Save selected (1)");
   await screen.findByRole("heading", { name: "Edit magnet" });
   const [magnet] = await listCapturedMagnets(services);
   return magnet;
@@ -58,11 +64,20 @@ test("Reset returns to the detected crop, also after Done", async () => {
   const services = await openAdjust();
   await pressControl("Rotate right");
   await pressControl("Done");
-  await pressControl("Adjust magnet 1");
+  await pressReviewControl("Adjust magnet 1");
 
   await pressControl("Reset");
 
   expect((await saveAdjustedMagnet(services)).cropOptions.quarterTurns).toBe(0);
+});
+
+test("a double tap on Done does not press Review's Save", async () => {
+  await openAdjust();
+
+  await act(async () => fireEvent.press(screen.getByText("Done")));
+  fireEvent.press(screen.getByText("Save selected (1)"));
+
+  expect(screen.getByRole("button", { name: "Save selected (1)" })).not.toBeBusy();
 });
 
 test("Remove returns to Review without the candidate", async () => {

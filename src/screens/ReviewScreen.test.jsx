@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import { FREE_MAGNET_LIMIT } from "@/constants/limits";
 import { MAX_CANDIDATE_COUNT } from "@/constants/vision";
 import { getRectangleCorners } from "@/utils/geometry/quad";
@@ -8,6 +9,7 @@ import {
   listCapturedMagnets,
   openCapture,
   openReview,
+  pressReviewControl,
 } from "../../test/captureScreens";
 import { pressControl } from "../../test/renderApp";
 
@@ -26,9 +28,18 @@ test("Undo brings a removed candidate back", async () => {
   await pressControl("Remove magnet 1");
   await screen.findByText("1 magnet found");
 
-  await pressControl("Undo");
+  await pressReviewControl("Undo");
 
   expect(await screen.findByText("2 magnets found")).toBeOnTheScreen();
+});
+
+test("a double tap on Remove spares the card that takes its position", async () => {
+  await openReview();
+
+  fireEvent.press(screen.getByLabelText("Remove magnet 1"));
+  fireEvent.press(screen.getByLabelText("Remove magnet 2"));
+
+  expect(await screen.findByText("1 magnet found")).toBeOnTheScreen();
 });
 
 test("leaving with unsaved candidates asks first", async () => {
@@ -39,6 +50,16 @@ test("leaving with unsaved candidates asks first", async () => {
   expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
 });
 
+test("the hardware back button does not offer to discard a running save", async () => {
+  (await openCapture()).adapters.imageProcessor.pauseCalls("renderCutout");
+  await pressControl("Take a photo");
+  await pressControl("Save selected (2)");
+
+  await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+  expect(screen.queryByText("Leave without saving?")).toBeNull();
+});
+
 test("a rectangle dragged from its bottom right is saved", async () => {
   const services = await openReview();
   await pressControl("Deselect all");
@@ -46,7 +67,7 @@ test("a rectangle dragged from its bottom right is saved", async () => {
   await pressControl("Draw a rectangle");
 
   await fireDrag("marking", { x: 300, y: 225 }, { x: 100, y: 75 });
-  await pressControl("Save selected (1)");
+  await pressReviewControl("Save selected (1)");
 
   await screen.findByRole("heading", { name: "Edit magnet" });
   expect(await listCapturedMagnets(services)).toMatchObject([
@@ -60,7 +81,7 @@ test("with nothing detected, an area can be added without a gesture", async () =
   await screen.findByText("No magnets found");
 
   await pressControl("Mark 4 corners");
-  await pressControl("Use the whole photo");
+  await pressReviewControl("Use the whole photo");
 
   expect(await screen.findByRole("button", { name: "Save selected (1)" })).toBeEnabled();
 });

@@ -1,3 +1,5 @@
+import { useIsFocused } from "@react-navigation/native";
+import noop from "lodash/noop";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { BackButton } from "@/components/button/BackButton";
 import { IconButton } from "@/components/button/IconButton";
@@ -6,6 +8,8 @@ import { ScreenFooter } from "@/components/common/ScreenFooter";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { SPACING } from "@/constants/theme";
 import { useAreaMarking } from "@/hooks/capture/useAreaMarking";
+import { useHasNewControls } from "@/hooks/capture/useHasNewControls";
+import { useAndroidBackButton } from "@/hooks/useAndroidBackButton";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCaptureStore } from "@/stores/captureStore";
 import { LeaveButton } from "./LeaveButton";
@@ -43,12 +47,20 @@ function MarkingHeader({ marking: { tool, corners, stopMarking, removeLastCorner
  */
 export function ReviewLayout({ title, headerAction, isSaving, renderOverlay, footer, children }) {
   const { t } = useTranslation();
-  const { status, photo, candidates } = useCaptureStore();
+  const { status, photo, candidates, undoSteps } = useCaptureStore();
   const marking = useAreaMarking();
   const isLoading = status === "loading";
+  const isFocused = useIsFocused();
+  const hasNewControls = useHasNewControls(`${marking.tool}:${undoSteps.length}`);
+  // A save cannot be cancelled, so going back must not offer to discard it.
+  useAndroidBackButton(isSaving && isFocused, noop);
 
   return (
-    <View style={[styles.layout, isSaving && styles.inert]}>
+    <View
+      testID="review"
+      collapsable={false}
+      style={[styles.layout, (isSaving || hasNewControls) && styles.inert]}
+    >
       {marking.tool ? (
         <MarkingHeader marking={marking} />
       ) : (
