@@ -1,7 +1,9 @@
 import { OpenCV } from "react-native-fast-opencv";
 import { createImageProcessor } from "@/vision/createImageProcessor";
 import { createNativeOpenCvBackend } from "./nativeOpenCvBackend";
+import { preserveColorProfiles } from "./preserveColorProfiles";
 
 export function createNativeImageProcessor(assetStore) {
-  return createImageProcessor(() => createNativeOpenCvBackend(OpenCV, assetStore));
+  const imageProcessor = createImageProcessor(() => createNativeOpenCvBackend(OpenCV, assetStore));
+  return preserveColorProfiles(imageProcessor, assetStore);
 }
