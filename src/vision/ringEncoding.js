@@ -1,14 +1,12 @@
-import chunk from "lodash/chunk";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
-import { addPoints, scalePoint, subtractPoints } from "@/utils/geometry/point";
+import { ORIGIN, scalePoint } from "@/utils/geometry/point";
 import { getPolygonArea } from "@/utils/geometry/polygon";
 
 // `cropOptions.rings` holds the outline and then its holes. Each ring is a flat list of integer
 // steps x, y from the previous vertex, on a grid of GRID_SIZE cells along the photo's long edge.
 
 const GRID_SIZE = 16384;
-const ORIGIN = { x: 0, y: 0 };
 const MIN_TOLERANCE_CELLS = 2;
 const TOLERANCE_GROWTH = 1.4;
 
@@ -27,28 +25,37 @@ function simplifyRings(cv, rings, tolerance) {
     : simplifyRings(cv, rings, tolerance * TOLERANCE_GROWTH);
 }
 
+function encodeRing(ring) {
+  const steps = [];
+  let previous = ORIGIN;
+  for (const point of ring) {
+    steps.push(point.x - previous.x, point.y - previous.y);
+    previous = point;
+  }
+  return steps;
+}
+
+function decodeRing(steps, cellsPerPixel) {
+  const ring = [];
+  let { x, y } = ORIGIN;
+  for (let index = 0; index < steps.length; index += 2) {
+    x += steps[index];
+    y += steps[index + 1];
+    ring.push({ x: x / cellsPerPixel, y: y / cellsPerPixel });
+  }
+  return ring;
+}
+
 export function encodeRings(cv, { outline, holes }, photoSize) {
   const cellsPerPixel = getCellsPerPixel(photoSize);
   const largestHoles = sortBy(holes, getPolygonArea).slice(-MAX_HOLE_COUNT);
   const rings = [outline, ...largestHoles].map((ring) =>
     ring.map((point) => scalePoint(point, cellsPerPixel)),
   );
-  return simplifyRings(cv, rings, MIN_TOLERANCE_CELLS).map((ring) =>
-    ring.flatMap((point, index) => {
-      const { x, y } = subtractPoints(point, ring[index - 1] ?? ORIGIN);
-      return [x, y];
-    }),
-  );
+  return simplifyRings(cv, rings, MIN_TOLERANCE_CELLS).map(encodeRing);
 }
 
 /** Returns the outline and then its holes, in pixels. */
 export function decodeRings(encodedRings, photoSize) {
-  const pixelsPerCell = 1 / getCellsPerPixel(photoSize);
-  return encodedRings.map((steps) => {
-    let position = ORIGIN;
-    return chunk(steps, 2).map(([x, y]) => {
-      position = addPoints(position, { x, y });
-      return scalePoint(position, pixelsPerCell);
-    });
-  });
+  return encodedRings.map((steps) => decodeRing(steps, getCellsPerPixel(photoSize)));
 }

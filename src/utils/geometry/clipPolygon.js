@@ -2,15 +2,19 @@ import { getCrossProduct, interpolatePoints } from "./point";
 import { mapEdges } from "./polygon";
 
 function clipToHalfPlane(points, [lineStart, lineEnd]) {
-  return mapEdges(points, (start, end) => {
-    const startDepth = getCrossProduct(lineStart, lineEnd, start);
-    const endDepth = getCrossProduct(lineStart, lineEnd, end);
-    const keptPoints = startDepth >= 0 ? [start] : [];
-    if (startDepth * endDepth < 0) {
-      keptPoints.push(interpolatePoints(start, end, startDepth / (startDepth - endDepth)));
+  const depths = points.map((point) => getCrossProduct(lineStart, lineEnd, point));
+  const keptPoints = [];
+  for (let index = 0; index < points.length; index += 1) {
+    const nextIndex = (index + 1) % points.length;
+    if (depths[index] >= 0) {
+      keptPoints.push(points[index]);
     }
-    return keptPoints;
-  }).flat();
+    if (depths[index] * depths[nextIndex] < 0) {
+      const fraction = depths[index] / (depths[index] - depths[nextIndex]);
+      keptPoints.push(interpolatePoints(points[index], points[nextIndex], fraction));
+    }
+  }
+  return keptPoints;
 }
 
 /** The part of a polygon inside the convex, clockwise `boundary` (Sutherland–Hodgman). */

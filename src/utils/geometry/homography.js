@@ -2,16 +2,15 @@ import { getCrossProduct } from "./point";
 
 // A homography is a 3 × 3 matrix, as nine numbers in row-major order.
 
-export function transformPoint(homography, { x, y }) {
-  const weight = homography[6] * x + homography[7] * y + homography[8];
-  return {
-    x: (homography[0] * x + homography[1] * y + homography[2]) / weight,
-    y: (homography[3] * x + homography[4] * y + homography[5]) / weight,
-  };
-}
-
 export function transformPoints(homography, points) {
-  return points.map((point) => transformPoint(homography, point));
+  const [scaleX, shearX, shiftX, shearY, scaleY, shiftY, weightX, weightY, baseWeight] = homography;
+  return points.map(({ x, y }) => {
+    const weight = weightX * x + weightY * y + baseWeight;
+    return {
+      x: (scaleX * x + shearX * y + shiftX) / weight,
+      y: (shearY * x + scaleY * y + shiftY) / weight,
+    };
+  });
 }
 
 function multiplyHomographies(left, right) {

@@ -6,7 +6,6 @@ import {
   createSquareToQuad,
   createTranslation,
   invertHomography,
-  transformPoint,
   transformPoints,
 } from "./homography";
 import { addPoints, getDistance } from "./point";
@@ -46,7 +45,7 @@ test("invertHomography maps the quad back onto the unit square", () => {
 test("chainHomographies applies its steps from first to last", () => {
   const homography = chainHomographies(createTranslation(1, 2), createScaling(10));
 
-  expect(transformPoint(homography, { x: 0, y: 0 })).toEqual({ x: 10, y: 20 });
+  expect(transformPoints(homography, [{ x: 0, y: 0 }])).toEqual([{ x: 10, y: 20 }]);
 });
 
 test("createRotation turns clockwise on screen", () => {

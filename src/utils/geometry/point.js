@@ -2,6 +2,8 @@
 
 // Points and 2D vectors are `{ x, y }`, with y pointing down.
 
+export const ORIGIN = { x: 0, y: 0 };
+
 export function addPoints(first, second) {
   return { x: first.x + second.x, y: first.y + second.y };
 }
@@ -15,7 +17,10 @@ export function scalePoint({ x, y }, factor) {
 }
 
 export function getDistance(first, second) {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  const x = first.x - second.x;
+  const y = first.y - second.y;
+  // Math.hypot guards against overflow, which makes it several times slower.
+  return Math.sqrt(x * x + y * y);
 }
 
 export function interpolatePoints(start, end, fraction) {
@@ -37,5 +42,11 @@ export function getCrossProduct(origin, first, second) {
 }
 
 export function getMeanPoint(points) {
-  return scalePoint(points.reduce(addPoints), 1 / points.length);
+  let sumX = 0;
+  let sumY = 0;
+  for (const { x, y } of points) {
+    sumX += x;
+    sumY += y;
+  }
+  return { x: sumX / points.length, y: sumY / points.length };
 }

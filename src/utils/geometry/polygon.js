@@ -1,17 +1,21 @@
 import { getDistance, interpolatePoints } from "./point";
 
+// These functions run on dense outlines without a JIT compiler, where loops beat callbacks.
+
 /** Returns `getValue(start, end, index)` for each edge of the closed polygon. */
 export function mapEdges(points, getValue) {
   return points.map((start, index) => getValue(start, points[(index + 1) % points.length], index));
 }
 
-function sumOverEdges(points, getValue) {
-  return mapEdges(points, getValue).reduce((total, value) => total + value, 0);
-}
-
 /** Positive when the vertices run clockwise on screen. */
 export function getSignedArea(points) {
-  return sumOverEdges(points, (start, end) => start.x * end.y - end.x * start.y) / 2;
+  let doubledArea = 0;
+  let start = points.at(-1);
+  for (const end of points) {
+    doubledArea += start.x * end.y - end.x * start.y;
+    start = end;
+  }
+  return doubledArea / 2;
 }
 
 export function getPolygonArea(points) {
@@ -19,7 +23,13 @@ export function getPolygonArea(points) {
 }
 
 export function getPerimeter(points) {
-  return sumOverEdges(points, getDistance);
+  let perimeter = 0;
+  let start = points.at(-1);
+  for (const end of points) {
+    perimeter += getDistance(start, end);
+    start = end;
+  }
+  return perimeter;
 }
 
 export function orientClockwise(points) {
@@ -27,21 +37,30 @@ export function orientClockwise(points) {
 }
 
 export function getBoundingBox(points) {
-  const xValues = points.map(({ x }) => x);
-  const yValues = points.map(({ y }) => y);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
-  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = x < left ? x : left;
+    top = y < top ? y : top;
+    right = x > right ? x : right;
+    bottom = y > bottom ? y : bottom;
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 export function isPointInPolygon({ x, y }, points) {
-  const crossingCount = sumOverEdges(points, (start, end) => {
+  let isInside = false;
+  let start = points.at(-1);
+  for (const end of points) {
     const spansRow = start.y > y !== end.y > y;
-    return Number(
-      spansRow && x < start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x),
-    );
-  });
-  return crossingCount % 2 === 1;
+    if (spansRow && x < start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x)) {
+      isInside = !isInside;
+    }
+    start = end;
+  }
+  return isInside;
 }
 
 /** Returns `pointCount` points at equal distances along the boundary, from the first vertex. */
@@ -49,13 +68,14 @@ export function resamplePolygon(points, pointCount) {
   const spacing = getPerimeter(points) / pointCount;
   const samples = [];
   let edgeOffset = 0;
-  points.forEach((start, index) => {
+  for (let index = 0; index < points.length; index += 1) {
+    const start = points[index];
     const end = points[(index + 1) % points.length];
     const length = getDistance(start, end);
     while (samples.length < pointCount && samples.length * spacing < edgeOffset + length) {
       samples.push(interpolatePoints(start, end, (samples.length * spacing - edgeOffset) / length));
     }
     edgeOffset += length;
-  });
+  }
   return samples;
 }

@@ -10,7 +10,7 @@ import { isRectangle } from "./rectangularity";
 import { getPoseCost, refinePose } from "./refinePose";
 
 const MAX_QUAD_COUNT = 10;
-const REFINED_SEED_COUNT = 3;
+const MAX_REFINED_SEED_COUNT = 3;
 const COMMON_FOCAL_LENGTHS_35MM = [26, 48, 77];
 
 // A photo that was cropped in an editor keeps an EXIF focal length that no longer applies.
@@ -20,6 +20,10 @@ const CIRCLE_SAMPLE_COUNT = 64;
 const MAX_CIRCLE_ERROR = 0.012;
 const MAX_CIRCLE_AXIS_RATIO = 1.04;
 const MIN_STRETCHED_AXIS_RATIO = 1.1;
+
+function countRectangles(quads, photoToPlane) {
+  return quads.filter((quad) => isRectangle(quad, photoToPlane)).length;
+}
 
 async function findBestPose(problem, checkpoint) {
   const { quads, prior, photoSize } = problem;
@@ -31,9 +35,14 @@ async function findBestPose(problem, checkpoint) {
   const rankedSeeds = sortBy([prior.pose, ...seeds], (seed) => getPoseCost(seed, problem));
 
   const poses = [prior.pose];
-  for (const seed of rankedSeeds.slice(0, REFINED_SEED_COUNT)) {
+  for (const seed of rankedSeeds.slice(0, MAX_REFINED_SEED_COUNT)) {
     await checkpoint();
-    poses.push(refinePose(seed, problem));
+    const pose = refinePose(seed, problem);
+    poses.push(pose);
+    // The other seeds only serve to decide between quads that contradict each other.
+    if (countRectangles(quads, getPhotoToPlane(pose, photoSize)) === quads.length) {
+      break;
+    }
   }
   return minBy(
     poses.map((pose) => ({ pose, cost: getPoseCost(pose, problem) })),
@@ -54,7 +63,7 @@ function isStretchedCircle(outline, photoToPlane) {
 
 /** One quad alone may be a trapezoid seen from the front, which a round neighbour reveals. */
 function isTrustworthy(photoToPlane, quads, shapes) {
-  const rectangleCount = quads.filter((quad) => isRectangle(quad, photoToPlane)).length;
+  const rectangleCount = countRectangles(quads, photoToPlane);
   return rectangleCount === 1
     ? !shapes.some(({ outline }) => isStretchedCircle(outline, photoToPlane))
     : rectangleCount > 1;

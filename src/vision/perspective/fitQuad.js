@@ -10,7 +10,7 @@ import {
   resamplePolygon,
 } from "@/utils/geometry/polygon";
 import { isConvexQuad } from "@/utils/geometry/quad";
-import { fitSide } from "./fitSide";
+import { findSeedLine, fitSide } from "./fitSide";
 import { removeAppendages } from "./removeAppendages";
 
 const SAMPLE_COUNT = 320;
@@ -30,42 +30,60 @@ const MAX_CORNER_SHARE_OF_SIDE = 0.22;
 const MIN_BODY_SHARE = 0.6;
 const MAX_AREA_MISMATCH = 0.09;
 
-/** The sample indexes from `start` up to but excluding `end`, wrapping around. */
-function getIndexesBetween(start, end) {
-  return range(start, end > start ? end : end + SAMPLE_COUNT).map((index) => index % SAMPLE_COUNT);
+/** The samples from index `start` up to but excluding `end`, wrapping around. */
+function getArc(samples, start, end) {
+  return end > start
+    ? samples.slice(start, end)
+    : samples.slice(start).concat(samples.slice(0, end));
+}
+
+/** The index between `start` and `end` whose sample makes the largest triangle with theirs. */
+function findApexIndex(samples, start, end) {
+  let apexIndex = start;
+  let maxArea = -Infinity;
+  for (let index = (start + 1) % SAMPLE_COUNT; index !== end; index = (index + 1) % SAMPLE_COUNT) {
+    const area = getCrossProduct(samples[start], samples[index], samples[end]);
+    if (area > maxArea) {
+      apexIndex = index;
+      maxArea = area;
+    }
+  }
+  return apexIndex;
 }
 
 /** Splits the samples into four arcs at the vertices of the largest inscribed quad. */
 function splitAtCorners(samples) {
   const center = getMeanPoint(samples);
-  const farthest = maxBy(range(SAMPLE_COUNT), (index) => getDistance(samples[index], center));
+  const farthest = samples.indexOf(maxBy(samples, (sample) => getDistance(sample, center)));
   const indexes = range(4).map((corner) => (farthest + (corner * SAMPLE_COUNT) / 4) % SAMPLE_COUNT);
   for (let step = 1; step <= 4 * CORNER_SEARCH_PASS_COUNT; step += 1) {
-    const previous = indexes[(step + 3) % 4];
-    const next = indexes[(step + 1) % 4];
-    indexes[step % 4] = maxBy(getIndexesBetween(previous, next).slice(1), (index) =>
-      getCrossProduct(samples[previous], samples[index], samples[next]),
-    );
+    indexes[step % 4] = findApexIndex(samples, indexes[(step + 3) % 4], indexes[(step + 1) % 4]);
   }
-  return mapEdges(indexes, getIndexesBetween).map((arc) => arc.map((index) => samples[index]));
+  return mapEdges(indexes, (start, end) => getArc(samples, start, end));
 }
 
 function isInsideFrame({ x, y }, { width, height }) {
   return Math.min(x, y, width - x, height - y) > FRAME_MARGIN_PX;
 }
 
-function fitSides(arcs) {
+/** `fitArc(points)` returns a side, which has at least a `line`. */
+function fitSides(arcs, fitArc) {
   if (arcs.some((arc) => arc.length < MIN_SIDE_POINT_COUNT)) {
     return null;
   }
-  const sides = arcs.map(fitSide);
+  const sides = arcs.map(fitArc);
   const corners = sides.map(({ line }, index) => intersectLines(sides.at(index - 1).line, line));
   return isConvexQuad(corners) ? { corners, sides } : null;
 }
 
 function trimRoundedCorners(arcs, corners, size) {
   const gaps = corners.map((corner, index) =>
-    Math.min(...[...arcs.at(index - 1), ...arcs[index]].map((point) => getDistance(point, corner))),
+    Math.min(
+      ...arcs
+        .at(index - 1)
+        .concat(arcs[index])
+        .map((point) => getDistance(point, corner)),
+    ),
   );
   // The second largest, because one corner may be chipped or outside the frame.
   const radius = RADIUS_PER_CORNER_GAP * sortBy(gaps)[2];
@@ -113,8 +131,8 @@ export function fitQuad(outline, photoSize) {
   const arcs = splitAtCorners(samples).map((arc) =>
     arc.filter((point) => isInsideFrame(point, photoSize)),
   );
-  const initialQuad = fitSides(arcs);
-  const quad = initialQuad && fitSides(trimRoundedCorners(arcs, initialQuad.corners, size));
+  const roughQuad = fitSides(arcs, (arc) => ({ line: findSeedLine(arc) }));
+  const quad = roughQuad && fitSides(trimRoundedCorners(arcs, roughQuad.corners, size), fitSide);
   const explainsOutline =
     quad !== null &&
     hasEvenSides(quad.sides, size) &&

@@ -13,13 +13,13 @@ export function removeAppendages(samples) {
   const spacing = getPerimeter(samples) / samples.length;
   const neckWidth = MAX_NECK_RATIO * Math.sqrt(getPolygonArea(samples));
   const minStep = (MIN_DETOUR_RATIO * neckWidth) / spacing;
-  const getSample = (index) => samples[index % samples.length];
+  const repeatedSamples = samples.concat(samples, samples);
 
   /** The number of samples to the far side of a neck that starts at `index`, or 1 without one. */
   function findStep(index) {
     let step = Math.floor(samples.length / 2);
     while (step > minStep) {
-      const excess = getDistance(getSample(index), getSample(index + step)) - neckWidth;
+      const excess = getDistance(repeatedSamples[index], repeatedSamples[index + step]) - neckWidth;
       if (excess <= 0) {
         return step;
       }
@@ -34,7 +34,7 @@ export function removeAppendages(samples) {
   const start = samples.indexOf(minBy(samples, (sample) => getDistance(sample, center)));
   const body = [];
   for (let index = start; index < start + samples.length; index += findStep(index)) {
-    body.push(getSample(index));
+    body.push(repeatedSamples[index]);
   }
   return body;
 }

@@ -3,12 +3,13 @@
 // Wavy edges leave too few points on the shape, and tabs and notches deviate too far from it.
 import mean from "lodash/mean";
 import sortBy from "lodash/sortBy";
-import zipWith from "lodash/zipWith";
+import sum from "lodash/sum";
 import { createArc, createCircle, fitEllipse } from "@/utils/geometry/ellipse";
-import { invertHomography, transformPoint, transformPoints } from "@/utils/geometry/homography";
-import { addPoints, getDistance, rotatePoint, scalePoint } from "@/utils/geometry/point";
+import { invertHomography, transformPoints } from "@/utils/geometry/homography";
+import { addPoints, getDistance, ORIGIN, rotatePoint, scalePoint } from "@/utils/geometry/point";
 import { getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
+import { getMedian } from "../detection/statistics";
 
 const SAMPLE_COUNT = 120;
 const MIN_INLIER_SHARE = 0.75;
@@ -22,8 +23,9 @@ const MIN_ARC_INLIER_SHARE = 0.25;
 const MIN_TOLERANCE_RATIO = 0.0025;
 const MAX_DEFECT_RATIO = 0.05;
 
+const UNIT_CIRCLE = createCircle(1);
 const MAX_ELLIPSE_ERROR = 0.02;
-const ELLIPSE_REFIT_COUNT = 6;
+const MAX_ELLIPSE_REFIT_COUNT = 6;
 const OUTLIER_LIMIT_IN_MEDIANS = 4;
 
 function getSize(outline) {
@@ -35,23 +37,34 @@ export function getSnapTolerance(outline) {
   return Math.max(MIN_TOLERANCE_PX / getSize(outline), MIN_TOLERANCE_RATIO);
 }
 
+/** The smallest sum of ARC_SAMPLE_COUNT consecutive `values`, wrapping around. */
+function getMinArcSum(values) {
+  let arcSum = sum(values.slice(0, ARC_SAMPLE_COUNT));
+  let minArcSum = arcSum;
+  for (let start = 0; start < values.length; start += 1) {
+    arcSum += values[(start + ARC_SAMPLE_COUNT) % values.length] - values[start];
+    minArcSum = Math.min(minArcSum, arcSum);
+  }
+  return minArcSum;
+}
+
 function hasOnlySmallDefects(distances, size, tolerance) {
   const inliers = distances.map((distance) => Number(distance < tolerance * size));
-  const wrappedInliers = [...inliers, ...inliers];
-  const arcShares = inliers.map((_, start) =>
-    mean(wrappedInliers.slice(start, start + ARC_SAMPLE_COUNT)),
-  );
   return (
     mean(inliers) >= MIN_INLIER_SHARE &&
-    Math.min(...arcShares) >= MIN_ARC_INLIER_SHARE &&
+    getMinArcSum(inliers) >= MIN_ARC_INLIER_SHARE * ARC_SAMPLE_COUNT &&
     Math.max(...distances) < MAX_DEFECT_RATIO * size
   );
 }
 
 /** The middle of an arc of radius r is (2 − √2) r from its corner, as a Manhattan distance. */
 function getCornerRadius(outline, corner) {
-  const distances = outline.map(({ x, y }) => Math.abs(x - corner.x) + Math.abs(y - corner.y));
-  return Math.min(...distances) / (2 - Math.SQRT2);
+  let minDistance = Infinity;
+  for (const { x, y } of outline) {
+    const distance = Math.abs(x - corner.x) + Math.abs(y - corner.y);
+    minDistance = distance < minDistance ? distance : minDistance;
+  }
+  return minDistance / (2 - Math.SQRT2);
 }
 
 /** A corner may be rounder than the typical one, but a sharper one is a bump in the outline. */
@@ -92,34 +105,43 @@ export function snapToRoundedRectangle(outline, bounds, tolerance) {
 }
 
 function projectOntoEllipse(points, { toUnitCircle }) {
-  const fromUnitCircle = invertHomography(toUnitCircle);
-  return transformPoints(toUnitCircle, points).map((point) =>
-    transformPoint(fromUnitCircle, scalePoint(point, 1 / Math.hypot(point.x, point.y))),
+  const circlePoints = transformPoints(toUnitCircle, points).map((point) =>
+    scalePoint(point, 1 / getDistance(point, ORIGIN)),
   );
+  return transformPoints(invertHomography(toUnitCircle), circlePoints);
 }
 
-/** Fits again with the farthest samples moved onto `ellipse`, where they no longer pull on it. */
-function refitWithoutOutliers(samples, ellipse, minLimit) {
-  const projections = projectOntoEllipse(samples, ellipse);
-  const distances = zipWith(samples, projections, getDistance);
-  const limit = Math.max(OUTLIER_LIMIT_IN_MEDIANS * sortBy(distances)[SAMPLE_COUNT / 2], minLimit);
-  return fitEllipse(
-    samples.map((point, index) => (distances[index] < limit ? point : projections[index])),
-  );
+function getPairDistances(points, otherPoints) {
+  return points.map((point, index) => getDistance(point, otherPoints[index]));
+}
+
+/** Refits with the farthest samples moved onto the ellipse, where they no longer pull on it. */
+function refitWithoutOutliers(samples, initialEllipse, minLimit) {
+  let ellipse = initialEllipse;
+  for (let iteration = 0; iteration < MAX_ELLIPSE_REFIT_COUNT; iteration += 1) {
+    const projections = projectOntoEllipse(samples, ellipse);
+    const distances = getPairDistances(samples, projections);
+    const limit = Math.max(OUTLIER_LIMIT_IN_MEDIANS * getMedian(distances), minLimit);
+    if (Math.max(...distances) < limit) {
+      break;
+    }
+    ellipse = fitEllipse(
+      samples.map((point, index) => (distances[index] < limit ? point : projections[index])),
+    );
+  }
+  return ellipse;
 }
 
 export function snapToEllipse(outline, tolerance) {
   const samples = resamplePolygon(outline, SAMPLE_COUNT);
-  let ellipse = fitEllipse(samples);
-  if (ellipse.error > MAX_ELLIPSE_ERROR) {
+  const initialEllipse = fitEllipse(samples);
+  if (initialEllipse.error > MAX_ELLIPSE_ERROR) {
     return outline;
   }
   const size = getSize(samples);
-  for (let iteration = 0; iteration < ELLIPSE_REFIT_COUNT; iteration += 1) {
-    ellipse = refitWithoutOutliers(samples, ellipse, tolerance * size);
-  }
-  const distances = zipWith(samples, projectOntoEllipse(samples, ellipse), getDistance);
+  const ellipse = refitWithoutOutliers(samples, initialEllipse, tolerance * size);
+  const distances = getPairDistances(samples, projectOntoEllipse(samples, ellipse));
   return hasOnlySmallDefects(distances, size, tolerance)
-    ? transformPoints(invertHomography(ellipse.toUnitCircle), createCircle(1))
+    ? transformPoints(invertHomography(ellipse.toUnitCircle), UNIT_CIRCLE)
     : outline;
 }
