@@ -11,16 +11,16 @@ function runOperations(cv) {
     cv.createMatrix({ width: rows[0].length, height: rows.length, depth }, rows.flat());
   const createFloats = (...rows) => createRows("float32", ...rows);
   const createBytes = (...rows) => createRows("uint8", ...rows);
+  const createPixel = (...values) =>
+    cv.createMatrix({ width: 1, height: 1, channelCount: values.length, depth: "uint8" }, values);
 
   const first = createFloats([1, 4, 9]);
   const second = createFloats([2, 2, 3]);
   const mask = createBytes([0, 255, 255]);
   const impulse = createFloats([0, 0, 0, 9, 0, 0, 0]);
   const diamond = createBytes([0, 255, 0], [255, 0, 255], [0, 255, 0]);
-  const pixel = cv.createMatrix(
-    { width: 1, height: 1, channelCount: 3, depth: "uint8" },
-    [1, 2, 3],
-  );
+  const pixel = createPixel(1, 2, 3);
+  const translucentPixel = createPixel(10, 20, 30, 51);
   const lookupTables = [0.5, 2, 10].map((gain) =>
     Array.from({ length: 256 }, (_, level) => gain * level),
   );
@@ -45,11 +45,15 @@ function runOperations(cv) {
     invertMask: [cv.invertMask(mask), [255, 0, 0]],
     getChannelMeans: [cv.getChannelMeans(first, mask), [6.5]],
 
+    premultiplyAlpha: [cv.premultiplyAlpha(translucentPixel), [2, 4, 6, 51]],
+    unpremultiplyAlpha: [cv.unpremultiplyAlpha(translucentPixel), [50, 100, 150, 51]],
+
     applyGaussianBlur: [cv.applyGaussianBlur(impulse, 0.5), [0, 0, 0.96, 7.08, 0.96, 0, 0]],
     applyBoxBlur: [cv.applyBoxBlur(first, 3), [2, 4.67, 7.33]],
     getDerivative: [cv.getDerivative(first, "x"), [1.5, 4, 2.5]],
     applyMorphology: [cv.applyMorphology(impulse, "dilate", 2), [0, 9, 9, 9, 9, 9, 0]],
     fillHoles: [cv.fillHoles(diamond), [0, 255, 0, 255, 255, 255, 0, 255, 0]],
+    mapLevels: [cv.mapLevels(pixel, Uint8Array.from(lookupTables[1])), [2, 4, 6]],
     applyLookupTables: [cv.applyLookupTables(pixel, lookupTables), [0.5, 4, 30]],
 
     createMatrix: [createRows("int32", [-1], [70000]), [-1, 70000]],

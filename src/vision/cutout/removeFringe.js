@@ -1,20 +1,29 @@
-const WINDOW_SIZE_PX = 7;
+// The mean colours come from a grid of samples, which is coarser for a large cutout.
+const SMALL_CUTOUT_PIXEL_COUNT = 400 * 400;
+const SMALL_SAMPLE_SPACING_PX = 2;
+const LARGE_SAMPLE_SPACING_PX = 3;
+const WINDOW_SIZE_IN_SAMPLES = 5;
 
-// The mean colours of a larger cutout are computed at half its resolution.
-const MAX_FULL_RESOLUTION_PIXEL_COUNT = 400 * 400;
+function getGridSize({ width, height }) {
+  const isSmall = width * height <= SMALL_CUTOUT_PIXEL_COUNT;
+  const spacing = isSmall ? SMALL_SAMPLE_SPACING_PX : LARGE_SAMPLE_SPACING_PX;
+  return { width: Math.ceil(width / spacing), height: Math.ceil(height / spacing) };
+}
 
-/** Normalised convolution: the mean of the `interior` colours near each pixel, and their weight. */
-function spreadInteriorColors(cv, colors, interior, reduction) {
-  const { width, height } = colors;
-  const size = { width: Math.ceil(width / reduction), height: Math.ceil(height / reduction) };
-  const resizeTo = (target, source) =>
-    reduction === 1 ? source : cv.resizeMatrix(source, target, "nearest");
-
-  const mask = resizeTo(size, interior);
-  const weight = cv.applyBoxBlur(mask, WINDOW_SIZE_PX);
-  const colorSum = cv.applyBoxBlur(cv.applyMask(resizeTo(size, colors), mask), WINDOW_SIZE_PX);
-  const meanColors = cv.divideMatrices(colorSum, cv.mergeChannels([weight, weight, weight]), 255);
-  return { meanColors: resizeTo(colors, meanColors), weight: resizeTo(colors, weight) };
+/**
+ * Normalised convolution. Returns `meanColors`, the mean of the `interior` colours near each pixel,
+ * and the mask `uncovered` of the pixels that have none nearby.
+ */
+function spreadInteriorColors(cv, colors, interior) {
+  const gridSize = getGridSize(colors);
+  const mask = cv.resizeMatrix(interior, gridSize, "nearest");
+  const samples = cv.mergeChannels([cv.resizeMatrix(colors, gridSize, "nearest"), mask]);
+  const blurred = cv.applyBoxBlur(cv.applyMask(samples, mask), WINDOW_SIZE_IN_SAMPLES);
+  const [red, green, blue, weight] = cv.splitChannels(cv.unpremultiplyAlpha(blurred));
+  return {
+    meanColors: cv.resizeMatrix(cv.mergeChannels([red, green, blue]), colors, "nearest"),
+    uncovered: cv.resizeMatrix(cv.compareValues(weight, "==", 0), colors, "nearest"),
+  };
 }
 
 /**
@@ -24,11 +33,10 @@ function spreadInteriorColors(cv, colors, interior, reduction) {
  */
 export function removeFringe(cv, colors, alpha) {
   return cv.runInScope(() => {
-    const isLarge = alpha.width * alpha.height > MAX_FULL_RESOLUTION_PIXEL_COUNT;
     const opaque = cv.compareValues(alpha, "==", 255);
     const interior = cv.applyMorphology(opaque, "erode", 1, "square");
-    const { meanColors, weight } = spreadInteriorColors(cv, colors, interior, isLarge ? 2 : 1);
-    const thinParts = cv.applyMask(alpha, cv.compareValues(weight, "==", 0));
+    const { meanColors, uncovered } = spreadInteriorColors(cv, colors, interior);
+    const thinParts = cv.applyMask(alpha, uncovered);
     return cv.selectByMask(cv.getMaximum(interior, thinParts), colors, meanColors);
   });
 }

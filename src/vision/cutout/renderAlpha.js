@@ -4,6 +4,9 @@ const FEATHER_WIDTH_PX = 3;
 
 // Coverage below this becomes transparent, which moves the edge inwards by half a pixel.
 const MIN_COVERAGE = 0.4;
+const ALPHA_LEVELS = Uint8Array.from({ length: 256 }, (_, level) =>
+  Math.max(0, Math.round((level - 255 * MIN_COVERAGE) / (1 - MIN_COVERAGE))),
+);
 
 /** Returns the smooth alpha channel of `rings`, an outline and its holes. */
 export function renderAlpha(cv, rings, size) {
@@ -16,7 +19,6 @@ export function renderAlpha(cv, rings, size) {
 
     // The padding feathers the edges that run along the border of the image like any other.
     const padded = cv.applyBoxBlur(cv.padMatrix(coverage, 1), FEATHER_WIDTH_PX);
-    const gain = 1 / (1 - MIN_COVERAGE);
-    return cv.scaleValues(cv.cropMatrix(padded, { x: 1, y: 1, ...size }), gain, 255 * (1 - gain));
+    return cv.mapLevels(cv.cropMatrix(padded, { x: 1, y: 1, ...size }), ALPHA_LEVELS);
   });
 }

@@ -1,4 +1,5 @@
 import mapValues from "lodash/mapValues";
+import * as alphaOperations from "./alphaOperations";
 import * as arithmeticOperations from "./arithmeticOperations";
 import { createContext } from "./createContext";
 import { createScopeStack } from "./createScopeStack";
@@ -11,6 +12,7 @@ import * as shapeOperations from "./shapeOperations";
 import * as warpOperations from "./warpOperations";
 
 const OPERATIONS = {
+  ...alphaOperations,
   ...arithmeticOperations,
   ...fileOperations,
   ...filterOperations,

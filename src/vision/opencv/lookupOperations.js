@@ -7,3 +7,9 @@ export function applyLookupTables(context, source, tables) {
   const table = createMatrix(context, shape, zip(...tables).flat());
   return context.computeMatrix("LUT", [source, table], [], { depth: "float32" });
 }
+
+/** Maps a "uint8" `source` through `levels`, a Uint8Array of 256 values. */
+export function mapLevels(context, source, levels) {
+  const table = createMatrix(context, { width: 256, height: 1, depth: "uint8" }, levels);
+  return context.computeMatrix("LUT", [source, table]);
+}
