@@ -24,6 +24,33 @@ export function createNativeOpenCvBackend(binding, assetStore) {
     return output;
   }
 
+  // The binding describes a lone matrix only by copying all its pixels to JavaScript, so the size
+  // comes from a vector that holds it, and the channel count from its first pixel.
+  function decodeImage(base64, channelCount) {
+    const vector = createObject("mat_vector");
+    const firstPixel = createEmptyMatrix();
+    const firstPixelRect = createObject("rect", 0, 0, 1, 1);
+    const temporaries = [vector, firstPixel, firstPixelRect];
+    const trackTemporary = (handle) => {
+      temporaries.push(handle);
+      return handle;
+    };
+    try {
+      addObjectToVector(vector, trackTemporary(base64ToMat(base64)));
+      const [{ cols, rows }] = toJSValue(vector).array;
+      if (cols === 0) {
+        throw new RangeError("The decoded matrix is empty");
+      }
+      const decoded = trackTemporary(copyObjectFromVector(vector, 0));
+      invoke("crop", decoded, firstPixel, firstPixelRect);
+      const { channels } = matToBuffer(firstPixel, "uint8");
+      const handle = convertColors(decoded, DECODING_CONVERSIONS[channels][channelCount]);
+      return { handle, width: cols, height: rows };
+    } finally {
+      releaseHandles(temporaries);
+    }
+  }
+
   return {
     invoke,
     releaseHandles,
@@ -57,19 +84,10 @@ export function createNativeOpenCvBackend(binding, assetStore) {
 
     async readImage(name, channelCount) {
       const base64 = await assetStore.readBase64(name);
-      let decoded;
       try {
-        decoded = base64ToMat(base64);
-        const { cols, rows, channels } = matToBuffer(decoded, "uint8");
-        if (cols === 0) {
-          throw new RangeError("The decoded matrix is empty");
-        }
-        const handle = convertColors(decoded, DECODING_CONVERSIONS[channels][channelCount]);
-        return { handle, width: cols, height: rows };
+        return decodeImage(base64, channelCount);
       } catch (cause) {
         throw new AppError("unreadableImage", `Cannot decode the asset ${name}`, { cause });
-      } finally {
-        releaseHandles(decoded ? [decoded] : []);
       }
     },
 
