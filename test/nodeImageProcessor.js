@@ -16,5 +16,11 @@ export async function encodePng({ pixels, width, height }) {
 }
 
 export function createNodeImageProcessor(assetStore, loadBackend = loadNodeBackend) {
-  return createOpenCvJsImageProcessor({ assetStore, loadBackend, decodeImage, encodePng });
+  return createOpenCvJsImageProcessor({
+    assetStore,
+    loadBackend,
+    decodeImage,
+    encodePng,
+    scheduleTask: setImmediate,
+  });
 }

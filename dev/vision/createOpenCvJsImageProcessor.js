@@ -5,8 +5,14 @@ import { createImageProcessor } from "@/vision/createImageProcessor";
  * The ImageProcessor on OpenCV.js, which has no image codecs. `decodeImage(bytes, channelCount)`
  * resolves to `{ pixels, width, height }`, and `encodePng` takes the same in RGBA.
  */
-export function createOpenCvJsImageProcessor({ assetStore, loadBackend, decodeImage, encodePng }) {
-  return createImageProcessor(async () => {
+export function createOpenCvJsImageProcessor({
+  assetStore,
+  loadBackend,
+  decodeImage,
+  encodePng,
+  scheduleTask,
+}) {
+  async function loadBackendWithCodecs() {
     const backend = await loadBackend();
     return {
       ...backend,
@@ -25,5 +31,7 @@ export function createOpenCvJsImageProcessor({ assetStore, loadBackend, decodeIm
         await assetStore.writeBytes(name, await encodePng({ pixels, width, height }));
       },
     };
-  });
+  }
+
+  return createImageProcessor(loadBackendWithCodecs, scheduleTask);
 }

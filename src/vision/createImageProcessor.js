@@ -13,13 +13,16 @@ const UNKNOWN_PLANE = { shapes: [], pose: null };
 
 /**
  * Creates the ImageProcessor that docs/vision.md describes. `loadBackend` runs on first use.
+ * `scheduleTask(callback)` resumes the work after the event loop has had a turn.
  * Calls run one at a time, because OpenCV's objects live in one global store.
  */
-export function createImageProcessor(loadBackend) {
+export function createImageProcessor(loadBackend, scheduleTask = setTimeout) {
   const loadOpenCv = once(async () => createOpenCv(await loadBackend()));
   const enqueueTask = pLimit(1);
-  const passCheckpoint = createCheckpoint();
+  const passCheckpoint = createCheckpoint(scheduleTask);
   let cachedPhoto = null;
+  // renderDerivatives usually follows renderCutout, and then need not decode the PNG.
+  let cachedCutout = null;
 
   function runTask(task) {
     return enqueueTask(async () => {
@@ -28,14 +31,20 @@ export function createImageProcessor(loadBackend) {
     });
   }
 
-  function clearCachedPhoto() {
+  function setCachedCutout(cutout) {
+    cachedCutout?.releaseImage();
+    cachedCutout = cutout;
+  }
+
+  function clearCaches() {
+    setCachedCutout(null);
     cachedPhoto?.releaseImage();
     cachedPhoto = null;
   }
 
   async function loadPhoto(cv, name) {
     if (cachedPhoto?.name !== name) {
-      clearCachedPhoto();
+      clearCaches();
       const image = await cv.readImage(name, 3);
       cachedPhoto = { name, image, plane: UNKNOWN_PLANE, releaseImage: cv.retainMatrix(image) };
     }
@@ -73,15 +82,21 @@ export function createImageProcessor(loadBackend) {
         const cutout = await renderCutout(job, crop, maxLongEdge);
         await job.checkpoint();
         await job.cv.writePng(cutoutName, cutout);
+        const releaseImage = job.cv.retainMatrix(cutout);
+        setCachedCutout({ name: cutoutName, image: cutout, releaseImage });
         return { aspectRatio: cutout.width / cutout.height };
       }),
 
     renderDerivatives: (cutoutName) =>
-      runTask((cv) => renderDerivatives(cv, cutoutName, passCheckpoint)),
+      runTask(async (cv) => {
+        const isCached = cachedCutout?.name === cutoutName;
+        const cutout = isCached ? cachedCutout.image : await cv.readImage(cutoutName, 4);
+        return renderDerivatives({ cv, checkpoint: passCheckpoint }, cutout, cutoutName);
+      }),
 
     getPhotoSize: (name) =>
       runPhotoTask({ name }, ({ photo }) => ({ width: photo.width, height: photo.height })),
 
-    releasePhoto: () => enqueueTask(clearCachedPhoto),
+    releasePhoto: () => enqueueTask(clearCaches),
   };
 }

@@ -88,6 +88,17 @@ test("releasePhoto waits for the calls before it", async () => {
   expect(result.candidates).toEqual(candidates);
 });
 
+test("a cached cutout and its decoded file give the same hit mask", async () => {
+  const { processor, candidates, renderCrop } = await detectScene({ magnets: [{ shape: "disc" }] });
+  await renderCrop(candidates[0], { maskMode: "rectangle" });
+  await renderCrop(candidates[0]);
+  const cachedResult = await processor.renderDerivatives("cutout.png");
+
+  await processor.releasePhoto();
+
+  expect(await processor.renderDerivatives("cutout.png")).toEqual(cachedResult);
+});
+
 test("no OpenCV object outlives releasePhoto", async () => {
   const backend = await loadNodeBackend();
   const factoryNames = Object.keys(backend).filter((name) =>

@@ -22,18 +22,12 @@ function scaleToLongEdge({ width, height }, longEdge) {
 }
 
 /** Averages colours weighted by alpha, or transparent pixels would darken the edge. */
-async function renderThumbnail(cv, cutout, checkpoint) {
-  const longEdge = Math.min(THUMBNAIL_LONG_EDGE_PX, Math.max(cutout.width, cutout.height));
-  const size = scaleToLongEdge(cutout, longEdge);
-  const [red, green, blue, fullAlpha] = cv.splitChannels(cutout);
-  const alpha = cv.resizeMatrix(fullAlpha, size, "area");
-  const channels = [];
-  for (const channel of [red, green, blue]) {
-    await checkpoint();
-    const premultiplied = cv.multiplyMatrices(channel, fullAlpha, 1 / 255);
-    channels.push(cv.divideMatrices(cv.resizeMatrix(premultiplied, size, "area"), alpha, 255));
+function renderThumbnail(cv, cutout) {
+  if (Math.max(cutout.width, cutout.height) <= THUMBNAIL_LONG_EDGE_PX) {
+    return cutout;
   }
-  return { thumbnail: cv.mergeChannels([...channels, alpha]), alpha };
+  const size = scaleToLongEdge(cutout, THUMBNAIL_LONG_EDGE_PX);
+  return cv.unpremultiplyAlpha(cv.resizeMatrix(cv.premultiplyAlpha(cutout), size, "area"));
 }
 
 function renderShadow(cv, alpha) {
@@ -52,12 +46,13 @@ function getHitMask(cv, alpha) {
     .join("");
 }
 
-/** Writes the thumbnail and the shadow of the asset `cutoutName`, and resolves to its hit mask. */
-export async function renderDerivatives(cv, cutoutName, checkpoint) {
-  const cutout = await cv.readImage(cutoutName, 4);
+/** Writes the thumbnail and the shadow of the RGBA matrix `cutout`, and resolves to its hit mask. */
+export async function renderDerivatives({ cv, checkpoint }, cutout, cutoutName) {
   await checkpoint();
-  const { thumbnail, alpha } = await renderThumbnail(cv, cutout, checkpoint);
+  const thumbnail = renderThumbnail(cv, cutout);
+  await checkpoint();
   await cv.writePng(getThumbnailName(cutoutName), thumbnail);
+  const alpha = cv.splitChannels(thumbnail).at(-1);
   await cv.writePng(getShadowName(cutoutName), renderShadow(cv, alpha));
   return { hitMask: getHitMask(cv, alpha) };
 }
