@@ -1,12 +1,23 @@
 import sortBy from "lodash/sortBy";
-import { clampNumber } from "@/domain/board/geometry";
+import { clampNumber, getRotatedSize } from "@/domain/board/geometry";
+import { fitSize } from "@/utils/fitSize";
 import { AREA_HEIGHT, AREA_WIDTH } from "./layoutArea";
 
 // A box is a centre `{ x, y }` with the `width` and `height` that it has at a `size` of 1.
 
+/** An oblong magnet gets the area of a square one, until it is this many times as long. */
+const MAX_ELONGATION = 1.4;
 const SEPARATION_PASS_COUNT = 6;
 /** Boxes that would touch at this multiple of their size can meet while they are separated. */
 const NEIGHBOR_SIZE_RATIO = 1.25;
+
+/** Returns the box around `item`. The magnet's long edge is `elongation` times the box's size. */
+export function createBox(item, { x, y }, rotation = 0) {
+  const { aspectRatio } = item;
+  const elongation = Math.min(MAX_ELONGATION, Math.sqrt(Math.max(aspectRatio, 1 / aspectRatio)));
+  const { width, height } = getRotatedSize(fitSize(aspectRatio, elongation), rotation);
+  return { item, x, y, width, height, rotation, elongation };
+}
 
 /** Returns the pairs of `boxes` that overlap at `maxSize`. */
 function listNeighborPairs(boxes, maxSize) {

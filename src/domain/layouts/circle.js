@@ -1,7 +1,7 @@
 import sumBy from "lodash/sumBy";
 import times from "lodash/times";
 import { fitSize } from "@/utils/fitSize";
-import { getRemainingLimit, growBoxes } from "./boxSpacing";
+import { createBox, getRemainingLimit, growBoxes } from "./boxSpacing";
 import { arrangeGrid } from "./grid";
 import {
   AREA_HEIGHT,
@@ -20,7 +20,7 @@ const MAX_SINGLE_RING_COUNT = 16;
 const MAX_SPACING = 2;
 /** Rings are further apart than neighbours are, so that each ring is distinct. */
 const RING_PITCH_RATIO = 1.28;
-const MAX_LONG_EDGE_RATIO = 0.92;
+const MAX_SIZE_RATIO = 0.82;
 const SPACE_FILL_RATIO = 0.96;
 const CENTER_FILL_RATIO = 0.85;
 
@@ -38,22 +38,18 @@ function listRings(spacing, maxRingCount) {
 function fillRings(rings, items) {
   const remainingItems = [...items];
   return rings.flatMap(({ radius, capacity }) =>
-    remainingItems.splice(0, capacity).map(({ aspectRatio }, index, ringItems) => {
+    remainingItems.splice(0, capacity).map((item, index, ringItems) => {
       const angle = (2 * Math.PI * index) / ringItems.length;
-      return {
-        x: radius * Math.sin(angle),
-        y: -radius * Math.cos(angle),
-        ...fitSize(aspectRatio, 1),
-      };
+      return createBox(item, { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) });
     }),
   );
 }
 
 /** Returns the outer radius at which `box` reaches the edge of the area. */
-function getMaxRadius({ x, y, width, height }, longEdge) {
+function getMaxRadius({ x, y, width, height }, size) {
   return Math.min(
-    AREA_WIDTH / (2 * Math.abs(x) + width * longEdge),
-    AREA_HEIGHT / (2 * Math.abs(y) + height * longEdge),
+    AREA_WIDTH / (2 * Math.abs(x) + width * size),
+    AREA_HEIGHT / (2 * Math.abs(y) + height * size),
     (AREA_WIDTH - MIN_LONG_EDGE) / (2 * Math.abs(x)),
   );
 }
@@ -65,16 +61,14 @@ function arrangeRings(items) {
     (size) => sumBy(listRings(size, maxRingCount), "capacity") >= items.length,
   );
   const boxes = fillRings(listRings(spacing, maxRingCount), items);
-  const longEdges = growBoxes(boxes, spacing * MAX_LONG_EDGE_RATIO).map(
-    (longEdge) => longEdge * SPACE_FILL_RATIO,
-  );
-  const radius = Math.min(...boxes.map((box, index) => getMaxRadius(box, longEdges[index])));
+  const sizes = growBoxes(boxes, spacing * MAX_SIZE_RATIO).map((size) => size * SPACE_FILL_RATIO);
+  const radius = Math.min(...boxes.map((box, index) => getMaxRadius(box, sizes[index])));
 
-  return boxes.map(({ x, y }, index) => ({
-    item: items[index],
+  return boxes.map(({ item, x, y, elongation }, index) => ({
+    item,
     x: AREA_WIDTH / 2 + x * radius,
     y: AREA_HEIGHT / 2 + y * radius,
-    longEdge: clampLongEdge(longEdges[index] * radius),
+    longEdge: clampLongEdge(sizes[index] * elongation * radius),
   }));
 }
 

@@ -3,9 +3,7 @@ import sortBy from "lodash/sortBy";
 import times from "lodash/times";
 import { uniformFloat64 } from "pure-rand/distribution/uniformFloat64";
 import { mersenne } from "pure-rand/generator/mersenne";
-import { getRotatedSize } from "@/domain/board/geometry";
-import { fitSize } from "@/utils/fitSize";
-import { growBoxes, separateBoxes } from "./boxSpacing";
+import { createBox, growBoxes, separateBoxes } from "./boxSpacing";
 import { AREA_HEIGHT, AREA_WIDTH, clampLongEdge, getEqualShareEdge } from "./layoutArea";
 
 const MAX_ROTATION_DEGREES = 15;
@@ -14,8 +12,6 @@ const MAX_JITTER_RATIO = 0.18;
 /** The edge of a square magnet, relative to that of an equal share of the area. */
 const SIZE_RATIO = 0.78;
 const MAX_SIZE = 0.56;
-/** An oblong magnet gets the area of a square one, until it is this many times as long. */
-const MAX_ELONGATION = 1.4;
 const SPACE_FILL_RATIO = 0.98;
 
 /** Returns a point in each cell of a brick pattern, in reading order. */
@@ -38,13 +34,6 @@ function createJitteredPoints(pointCount, rowCount, getRandomOffset) {
       y: (0.5 + rowIndex + getRandomOffset(MAX_JITTER_RATIO)) * (AREA_HEIGHT / rowCount),
     }));
   }).flat();
-}
-
-function createBox(item, { x, y }, rotation) {
-  const { aspectRatio } = item;
-  const elongation = Math.min(MAX_ELONGATION, Math.sqrt(Math.max(aspectRatio, 1 / aspectRatio)));
-  const { width, height } = getRotatedSize(fitSize(aspectRatio, elongation), rotation);
-  return { item, x, y, width, height, rotation, elongation };
 }
 
 /** Shuffled and turned, at similar sizes, as large as the neighbours of each magnet allow. */
