@@ -35,7 +35,7 @@ export function createBoardAutosave({ boardId, boards, onSettled }) {
   }
 
   /** Resolves with whether the write succeeded. */
-  async function saveNow() {
+  async function flushEdits() {
     scheduleSave.cancel();
     try {
       await enqueue(writeUnsavedEdit);
@@ -47,12 +47,12 @@ export function createBoardAutosave({ boardId, boards, onSettled }) {
     }
   }
 
-  const scheduleSave = debounce(saveNow, AUTOSAVE_DELAY_MS);
+  const scheduleSave = debounce(flushEdits, AUTOSAVE_DELAY_MS);
 
   function addEdit(edit) {
     unsavedEditsByBoardId.set(boardId, mergeEdits(getUnsavedEdit(), edit));
     scheduleSave();
   }
 
-  return { getUnsavedEdit, addEdit, saveNow, scheduleSave, cancelSave: scheduleSave.cancel };
+  return { getUnsavedEdit, addEdit, flushEdits, scheduleSave, cancelSave: scheduleSave.cancel };
 }

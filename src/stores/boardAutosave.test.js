@@ -53,7 +53,7 @@ test("closing the editor saves at once", async () => {
 test("an edit made during a write is written next", async () => {
   const unsubscribe = services.collection.subscribe(() => moveMagnet(0.3));
   moveMagnet(0.2);
-  await editor.saveNow();
+  await editor.flushEdits();
   unsubscribe();
 
   await jest.advanceTimersByTimeAsync(500);
@@ -65,7 +65,7 @@ test("a board deleted elsewhere is not reported as a failed save", async () => {
   moveMagnet(0.2);
   await services.boards.deleteBoard(boardId);
 
-  await editor.saveNow();
+  await editor.flushEdits();
 
   expect(saveErrors).toEqual([]);
 });
@@ -74,7 +74,7 @@ describe("after a failed write", () => {
   beforeEach(async () => {
     await setReadOnly(true);
     moveMagnet(0.2);
-    await editor.saveNow();
+    await editor.flushEdits();
   });
 
   test("the error is reported and the arrangement stays", () => {
@@ -85,7 +85,7 @@ describe("after a failed write", () => {
   test("a retry writes the edit and clears the error", async () => {
     await setReadOnly(false);
 
-    await editor.saveNow();
+    await editor.flushEdits();
 
     expect(writtenPlacements).toMatchObject([{ x: 0.2 }]);
     expect(editor.store.getState().hasSaveError).toBe(false);

@@ -95,12 +95,12 @@ export function createBoardEditor({ boardId, services: { assets, boards }, onSav
       })),
     );
     store.setState(readBoard());
-    autosave.saveNow();
+    autosave.flushEdits();
 
     return async function disconnectEditor() {
       unsubscribe();
       // After a failure, the unsaved edit can still need a photo.
-      if (await autosave.saveNow()) {
+      if (await autosave.flushEdits()) {
         await Promise.all(photoReleases.splice(0).map((release) => release()));
       }
     };
@@ -112,6 +112,6 @@ export function createBoardEditor({ boardId, services: { assets, boards }, onSav
     undoEdit,
     redoEdit,
     connectEditor,
-    saveNow: autosave.saveNow,
+    flushEdits: autosave.flushEdits,
   };
 }

@@ -18,7 +18,7 @@ const getUndoSteps = () => editor.store.getState().history.undoSteps;
 const listStackedIds = () => editor.store.getState().entries.map(({ magnet }) => magnet.id);
 
 async function saveAndGetArrangement() {
-  await editor.saveNow();
+  await editor.flushEdits();
   return getArrangement();
 }
 
@@ -45,7 +45,7 @@ describe.each([
     await runCommand();
     const expected = await saveAndGetArrangement();
     editor.undoEdit();
-    await editor.saveNow();
+    await editor.flushEdits();
 
     editor.redoEdit();
 
@@ -99,7 +99,7 @@ test("undo cannot bring back a magnet that was deleted elsewhere", async () => {
   await services.magnets.deleteMagnets([magnetIds[0]]);
 
   editor.undoEdit();
-  await editor.saveNow();
+  await editor.flushEdits();
 
   expect(listStackedIds()).toEqual(magnetIds.slice(1));
   expect(getUndoSteps()).toEqual([]);
@@ -126,10 +126,10 @@ test("a replaced photo stays on disk for undo until the editor closes", async ()
   const photoName = createPhotoName();
   await assetStore.writeBytes(photoName, Uint8Array.of(1));
   editor.setBackground({ backgroundType: "photo", backgroundRef: photoName });
-  await editor.saveNow();
+  await editor.flushEdits();
 
   editor.setBackground(CORK);
-  await editor.saveNow();
+  await editor.flushEdits();
   expect(await assetStore.hasFile(photoName)).toBe(true);
 
   await disconnectEditor();

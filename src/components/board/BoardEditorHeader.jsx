@@ -19,7 +19,7 @@ export function BoardEditorHeader({ editor, title }) {
               icon="content-save-alert-outline"
               color="error"
               label={t("boardEditor.retrySave")}
-              onPress={editor.saveNow}
+              onPress={editor.flushEdits}
             />
           )}
           <IconButton

@@ -22,9 +22,9 @@ export function useBoardEditor(boardId) {
   );
 
   useEffect(() => editor.connectEditor(), [editor]);
-  useEffect(() => navigation.addListener("blur", editor.saveNow), [navigation, editor]);
+  useEffect(() => navigation.addListener("blur", editor.flushEdits), [navigation, editor]);
   // Returning to the foreground saves too, which retries a write that a full disk refused.
-  useAppStateListener(editor.saveNow);
+  useAppStateListener(editor.flushEdits);
 
   return editor;
 }
