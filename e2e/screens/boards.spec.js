@@ -39,6 +39,13 @@ test("First board", async ({ page }) => {
   await inspectScreen(page, "board-add-none-left");
 });
 
+test("Board with an empty library", async ({ page }) => {
+  await openApp(page, { magnets: 0, boards: 1 });
+  await openBoard(page, "Kitchen");
+  await tapControl(page, "Choose magnets");
+  await inspectScreen(page, "board-add-empty-library");
+});
+
 test("Board list and editor", async ({ page }) => {
   await openApp(page, { magnets: 16, boards: 4, collector: true });
   await openTab(page, "Boards");

@@ -22,7 +22,7 @@ function DeletedBoard() {
   return (
     <Screen>
       <EmptyPlaceholder
-        illustration="emptyBoards"
+        illustration="noMatches"
         title={t("boardEditor.missingTitle")}
         message={t("boardEditor.missingMessage")}
       >

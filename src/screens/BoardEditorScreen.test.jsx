@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
+import { connectCollectionStore } from "@/stores/collectionStore";
 import { pressControl } from "../../test/renderApp";
 import {
   listBoardMagnets,
@@ -105,6 +106,17 @@ test("a failed save is reported, with a way to retry", async () => {
     await screen.findByText(/^Couldn’t save this board/, { includeHiddenElements: true }),
   ).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Not saved. Try again" })).toBeOnTheScreen();
+});
+
+test("a board deleted elsewhere is replaced by a message", async () => {
+  const services = await renderBoardEditor();
+  const [board] = await services.queryRows("SELECT id FROM boards");
+  // The app has its own services, so the store must also follow those of the test.
+  await act(() => connectCollectionStore(services.collection));
+
+  await act(() => services.boards.deleteBoard(board.id));
+
+  expect(screen.getByRole("heading", { name: "This board is gone" })).toBeOnTheScreen();
 });
 
 describe("Background", () => {

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useShallow } from "zustand/react/shallow";
 import { BoardCard, CARD_MARGIN } from "@/components/board/BoardCard";
@@ -19,13 +19,17 @@ import { useTranslation } from "@/hooks/useTranslation";
 import { selectSortedBoards } from "@/stores/boardSelectors";
 import { useCollectionStore } from "@/stores/collectionStore";
 
-const COLUMN_COUNT = 2;
+/** At the default text size, a narrower column cannot hold a card's caption. */
+const MIN_COLUMN_WIDTH = 120;
 const LIST_PADDING = SPACING.lg - CARD_MARGIN;
 
 export function BoardsScreen({ navigation }) {
   const { t } = useTranslation();
   const boards = useCollectionStore(useShallow(selectSortedBoards));
-  const cardWidth = (useSafeAreaFrame().width - 2 * LIST_PADDING) / COLUMN_COUNT - 2 * CARD_MARGIN;
+  const { fontScale } = useWindowDimensions();
+  const rowWidth = useSafeAreaFrame().width - 2 * LIST_PADDING;
+  const columnCount = rowWidth >= 2 * MIN_COLUMN_WIDTH * fontScale ? 2 : 1;
+  const cardWidth = rowWidth / columnCount - 2 * CARD_MARGIN;
   const [options, setOptions] = useState(null);
   const openBoard = (board) => navigation.navigate("BoardEditor", { boardId: board.id });
   const { startCreation, dialogProps } = useBoardCreation(openBoard);
@@ -59,7 +63,7 @@ export function BoardsScreen({ navigation }) {
           <FlashList
             ref={listRef}
             data={boards}
-            numColumns={COLUMN_COUNT}
+            numColumns={columnCount}
             keyExtractor={({ id }) => id}
             renderItem={renderCard}
             contentContainerStyle={styles.list}

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { createTestBoard, createTestMagnet, createTestServices } from "../../test/factories";
 import { openTab, pressControl, renderOnboardedApp } from "../../test/renderApp";
 
@@ -58,6 +59,17 @@ test("deleting the last board shows the empty state", async () => {
   await pressControl("Delete");
 
   expect(await screen.findByRole("heading", { name: "Create your first board" })).toBeOnTheScreen();
+});
+
+test.each([
+  { fontScale: 1, width: 138 },
+  { fontScale: 2, width: 288 },
+])("at fontScale $fontScale, a card takes $width of 320 points", async ({ fontScale, width }) => {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
+
+  await renderBoards(["Kitchen"]);
+
+  expect(await screen.findByTestId("board-card")).toHaveStyle({ width });
 });
 
 describe("at the free limit", () => {

@@ -1,11 +1,12 @@
-import { StyleSheet } from "react-native";
+import clamp from "lodash/clamp";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Divider } from "react-native-paper";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { AppIcon } from "@/components/common/AppIcon";
 import { ListRow } from "@/components/common/ListRow";
 import { SheetModal } from "@/components/sheet/SheetModal";
 import { BUILTIN_BACKGROUNDS } from "@/constants/backgrounds";
-import { SPACING } from "@/constants/theme";
+import { COMPACT_FONT_SCALE, SPACING } from "@/constants/theme";
 import { usePhotoBackground } from "@/hooks/board/usePhotoBackground";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -15,7 +16,8 @@ const MIN_COLUMN_WIDTH = 75;
 
 export function BackgroundSheet({ isVisible, editor, currentBackground, onClose }) {
   const { t } = useTranslation();
-  const columnCount = Math.floor(useSafeAreaFrame().width / MIN_COLUMN_WIDTH);
+  const labelScale = clamp(useWindowDimensions().fontScale, 1, COMPACT_FONT_SCALE);
+  const columnCount = Math.floor(useSafeAreaFrame().width / (MIN_COLUMN_WIDTH * labelScale));
   const collectorUnlocked = useSettingsStore((settings) => settings.collectorUnlocked);
   const choosePhoto = usePhotoBackground(editor);
   const hasPhoto = currentBackground.backgroundType === "photo";

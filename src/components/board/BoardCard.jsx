@@ -15,7 +15,7 @@ export function BoardCard({ board, width, onOpen, onShowOptions }) {
   const labelValues = { name: board.name, count: entries.length };
 
   return (
-    <View style={[styles.card, { width }]}>
+    <View testID="board-card" style={[styles.card, { width }]}>
       <AppPressable aria-label={t("boards.cardLabel", labelValues)} onPress={() => onOpen(board)}>
         <BoardPreview background={board} entries={entries} width={width} />
         <View style={styles.caption}>

@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import difference from "lodash/difference";
 import union from "lodash/union";
@@ -26,6 +26,7 @@ export function MagnetPicker({ magnets, onAdd }) {
   const { colors } = useAppTheme();
   const { columnCount } = useGridLayout();
   const tileWidth = (useSafeAreaFrame().width - 2 * GUTTER) / columnCount;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [query, setQuery] = useState("");
   const [selectedIds, setSelectedIds] = useState(new Set());
   const matches = useMemo(() => searchMagnets(magnets, query), [magnets, query]);
@@ -71,31 +72,33 @@ export function MagnetPicker({ magnets, onAdd }) {
           onPress={toggleMatches}
         />
       </View>
-      {matches.length === 0 ? (
-        <EmptyPlaceholder
-          illustration="noMatches"
-          title={t("magnetPicker.noMatchesTitle")}
-          message={t("magnetPicker.noMatchesMessage")}
-        >
-          <AppButton
-            variant="tonal"
-            label={t("magnetPicker.showAll")}
-            onPress={() => setQuery("")}
+      <View style={[styles.results, { paddingBottom: keyboardHeight }]}>
+        {matches.length === 0 ? (
+          <EmptyPlaceholder
+            illustration="noMatches"
+            title={t("magnetPicker.noMatchesTitle")}
+            message={t("magnetPicker.noMatchesMessage")}
+          >
+            <AppButton
+              variant="tonal"
+              label={t("magnetPicker.showAll")}
+              onPress={() => setQuery("")}
+            />
+          </EmptyPlaceholder>
+        ) : (
+          <BottomSheetFlatList
+            key={columnCount}
+            data={matches}
+            numColumns={columnCount}
+            renderItem={renderTile}
+            initialNumToRender={5}
+            windowSize={5}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grid}
           />
-        </EmptyPlaceholder>
-      ) : (
-        <BottomSheetFlatList
-          key={columnCount}
-          data={matches}
-          numColumns={columnCount}
-          renderItem={renderTile}
-          initialNumToRender={5}
-          windowSize={5}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grid}
-        />
-      )}
+        )}
+      </View>
       <KeyboardStickyView style={{ backgroundColor: colors.surface }}>
         <ScreenFooter>
           <AppButton
@@ -123,5 +126,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   search: { flex: 1 },
+  results: { flex: 1 },
   grid: { paddingHorizontal: GUTTER },
 });
