@@ -72,6 +72,13 @@ test("a cloud that holds only tombstones counts as empty", async () => {
   await expect(sync.importCollection()).rejects.toMatchObject({ code: "cloudEmpty" });
 });
 
+test("a cloud whose only magnet this device has deleted counts as empty", async () => {
+  const { phone, magnet } = await createSyncedPair();
+  await phone.magnets.deleteMagnets([magnet.id]);
+
+  await expect(phone.sync.importCollection()).rejects.toMatchObject({ code: "cloudEmpty" });
+});
+
 test("an import asks for consent", async () => {
   const { cloud, device } = await createImportCase();
   cloud.configure({ needsConsent: true });

@@ -21,7 +21,14 @@ function findBlockingError(errorCodes, { magnetCount, boardCount, report }) {
   if (magnetCount + boardCount > 0) {
     return null;
   }
-  return errorCodes[0] ?? (report.hasNewerFormat ? "cloudFormatTooNew" : "cloudUnreadable");
+  if (errorCodes.length > 0) {
+    return errorCodes[0];
+  }
+  if (report.hasNewerFormat) {
+    return "cloudFormatTooNew";
+  }
+  // Without a skipped file, each cloud record lost to a deletion made on this device.
+  return report.skippedFileCount > 0 ? "cloudUnreadable" : "cloudEmpty";
 }
 
 async function finishImport(run, accountId) {
