@@ -6,7 +6,7 @@ import { createDriveStore } from "@/adapters/cloud/driveStore";
 import { routeRequest } from "./driveRoutes";
 
 /** Like Play services, it returns its cached token, valid or not, until that token is cleared. */
-function createFakeAuthorizationModule(drive) {
+export function createFakeAuthorizationModule(drive) {
   let cachedToken = null;
 
   async function getAccessToken() {
@@ -34,11 +34,34 @@ function createFakeAuthorizationModule(drive) {
   };
 }
 
+/** Returns the mutable state of a Drive account. `validToken` is null without consent. */
+export function createDriveAccount() {
+  const drive = {
+    files: [],
+    accountId: "first-account",
+    validToken: randomUUID(),
+    acceptsPrompt: false,
+    authorizationErrorCode: null,
+    isFull: false,
+    maxPageSize: 100,
+    hasEmptyFirstPage: false,
+    promptCount: 0,
+
+    addFile(name, bytes) {
+      const id = randomUUID();
+      drive.files.push({ id, name, bytes });
+      return id;
+    },
+  };
+  return drive;
+}
+
 /**
- * Starts a Drive server on the loopback interface and returns its mutable state. `validToken` is
- * null without consent. `scriptedResponses` replace the next responses; a null one never arrives.
+ * Serves a Drive account on the loopback interface and returns its state. `scriptedResponses`
+ * replace the next responses; a null one never arrives.
  */
 export async function startFakeDrive() {
+  const drive = createDriveAccount();
   const server = createServer(async (request, response) => {
     const { method, headers } = request;
     const url = new URL(request.url, `http://${headers.host}`);
@@ -55,24 +78,9 @@ export async function startFakeDrive() {
   await once(server.listen(0, "127.0.0.1"), "listening");
   const origin = `http://127.0.0.1:${server.address().port}`;
 
-  const drive = {
-    files: [],
-    accountId: "first-account",
-    validToken: randomUUID(),
-    acceptsPrompt: false,
-    authorizationErrorCode: null,
-    isFull: false,
-    maxPageSize: 100,
-    hasEmptyFirstPage: false,
+  return Object.assign(drive, {
     scriptedResponses: [],
     requestCount: 0,
-    promptCount: 0,
-
-    addFile(name, bytes) {
-      const id = randomUUID();
-      drive.files.push({ id, name, bytes });
-      return id;
-    },
 
     createStore: (clientOptions) =>
       createDriveStore(createFakeAuthorizationModule(drive), {
@@ -86,6 +94,5 @@ export async function startFakeDrive() {
       server.close();
       server.closeAllConnections();
     },
-  };
-  return drive;
+  });
 }
