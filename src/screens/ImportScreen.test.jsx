@@ -1,10 +1,13 @@
 import { screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 import { getImageKey } from "@/domain/sync/cloudKeys";
 import { createTestMagnet } from "../../test/factories";
 import { openTab, pressControl, renderApp, renderOnboardedApp } from "../../test/renderApp";
 import { createDevice, createSyncedPair } from "../../test/sync/devices";
 import { getCalledKeys } from "../../test/sync/inspection";
 import { runBeforeCall } from "../../test/sync/interception";
+
+jest.mock("expo-keep-awake");
 
 async function createNewDevice() {
   const { account, cloud, magnet } = await createSyncedPair();
@@ -14,6 +17,14 @@ async function createNewDevice() {
 async function startImport(device) {
   await renderApp(device.adapters);
   await pressControl("Import from cloud");
+}
+
+/** Starts an import whose first download never ends. */
+async function startStalledImport() {
+  const { device } = await createNewDevice();
+  runBeforeCall(device, "get", () => new Promise(() => {}));
+  await startImport(device);
+  await screen.findByRole("progressbar");
 }
 
 test.each([
@@ -54,11 +65,16 @@ test("the summary names a magnet whose photo is missing", async () => {
   expect(screen.getByText("Colosseum")).toBeOnTheScreen();
 });
 
+test("a running import keeps the screen awake", async () => {
+  useKeepAwake.mockClear();
+
+  await startStalledImport();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
 test("a cancelled import can be resumed", async () => {
-  const { device } = await createNewDevice();
-  runBeforeCall(device, "get", () => new Promise(() => {}));
-  await startImport(device);
-  await screen.findByRole("progressbar");
+  await startStalledImport();
 
   await pressControl("Cancel");
   await pressControl("Resume");

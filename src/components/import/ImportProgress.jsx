@@ -42,6 +42,7 @@ export function ImportProgress({ progress: { phase, completedCount, totalCount }
         aria-valuenow={Math.round(fraction * 100)}
         progress={fraction}
         indeterminate={!isCounted}
+        useNativeDriver
         width={width}
         height={SPACING.sm}
         borderWidth={0}
