@@ -62,3 +62,15 @@ test("an import that a restart interrupts resumes without duplicates", async ({ 
   await expect(page.getByText("16 / 20")).toBeVisible();
   expect(await queryRows(page, "SELECT cutoutPath FROM hitMasks")).toHaveLength(16);
 });
+
+test("a double tap on Start import does not cancel the import", async ({ page }) => {
+  await openApp(page, { magnets: 1 });
+  await openTab(page, "Settings");
+  await waitUntilSynced(page);
+  await setSwitches(page, { slowCloud: true });
+  await tapControl(page, "Import from cloud");
+
+  await page.getByRole("button", { name: "Start import" }).dblclick({ delay: 50 });
+
+  await expect(page.getByRole("heading", { name: "Your collection is here" })).toBeVisible();
+});
