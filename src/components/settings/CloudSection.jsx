@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { TextButton } from "@/components/button/TextButton";
 import { ListRow } from "@/components/common/ListRow";
 import { ListSection } from "@/components/common/ListSection";
 import { AppSwitch } from "@/components/input/AppSwitch";
+import { ActionRow } from "@/components/sync/ActionRow";
 import { ReportSection } from "@/components/sync/ReportSection";
 import { SyncPrompt } from "@/components/sync/SyncPrompt";
 import { SPACING } from "@/constants/theme";
@@ -43,18 +43,19 @@ export function CloudSection() {
         {isPaused && <SyncPrompt />}
         {status.state === "offline" && <ListRow icon="wifi-off" title={t("sync.status.offline")} />}
         {status.state === "error" && (
-          <ListRow
+          <ActionRow
             icon="cloud-alert-outline"
             tone="error"
             title={t("sync.errorTitle")}
             subtitle={translateError({ code: status.errorCode })}
-            trailing={
-              <TextButton
-                label={t("common.retry")}
-                disabled={status.isRunning}
-                onPress={sync.retrySync}
-              />
-            }
+            buttons={[
+              {
+                label: t("common.retry"),
+                variant: "tonal",
+                isLoading: status.isRunning,
+                onPress: sync.retrySync,
+              },
+            ]}
           />
         )}
         <ListRow

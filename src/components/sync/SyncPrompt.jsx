@@ -1,11 +1,8 @@
-import { StyleSheet, View } from "react-native";
-import { AppButton } from "@/components/button/AppButton";
-import { ListRow } from "@/components/common/ListRow";
-import { SPACING, TOUCH_TARGET_SIZE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useSyncStore } from "@/stores/syncStore";
+import { ActionRow } from "./ActionRow";
 
 const ICONS = {
   noAccount: "cloud-upload-outline",
@@ -24,43 +21,14 @@ export function SyncPrompt() {
   );
 
   return (
-    <View>
-      <ListRow
-        icon={ICONS[state]}
-        title={t(`sync.prompts.${state}.title`)}
-        subtitle={t(`sync.prompts.${state}.message`)}
-      />
-      <View style={styles.buttons}>
-        <AppButton
-          variant="tonal"
-          label={t("sync.keepOff")}
-          style={styles.button}
-          onPress={declinePrompt}
-        />
-        <AppButton
-          label={t(`sync.prompts.${state}.accept`)}
-          isLoading={isAccepting}
-          style={styles.button}
-          onPress={acceptPrompt}
-        />
-      </View>
-    </View>
+    <ActionRow
+      icon={ICONS[state]}
+      title={t(`sync.prompts.${state}.title`)}
+      subtitle={t(`sync.prompts.${state}.message`)}
+      buttons={[
+        { label: t("sync.keepOff"), variant: "tonal", onPress: declinePrompt },
+        { label: t(`sync.prompts.${state}.accept`), isLoading: isAccepting, onPress: acceptPrompt },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
-  button: {
-    flexGrow: 1,
-    minWidth: "42%",
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-});
