@@ -4,15 +4,12 @@ import { getClippedRings } from "../cutout/getClippedRings";
 import { estimateAspectRatio } from "../perspective/estimateAspectRatio";
 import { convertQuadToPixels, normalizePoints } from "../photoCoordinates";
 import { completeCropOptions } from "../cropOptions";
-import { detectShapeInside, getCoverage } from "./detectShapeInside";
+import { detectShapeInside } from "./detectShapeInside";
 import { decodeRings, encodeRings } from "../ringEncoding";
 
 // A side that is farther from the outline than this fraction of the quad's size may enclose a
 // part of the magnet that the outline missed.
 const MAX_SIDE_GAP_RATIO = 0.08;
-
-// A smaller shape inside a drawn quad is more likely a motif on the magnet than the magnet.
-const MIN_MAGNET_COVERAGE = 0.3;
 
 function reachesEverySide(outline, corners) {
   const maxGap = MAX_SIDE_GAP_RATIO * Math.sqrt(getPolygonArea(corners));
@@ -23,6 +20,11 @@ function reachesEverySide(outline, corners) {
 
 /** Keeps the previous outline while it still fills the quad, and detects a new one otherwise. */
 async function updateOutline(job, corners, cropOptions) {
+  const knownPose = cropOptions.planePose ?? job.plane.pose;
+  if (cropOptions.maskMode === "rectangle" && knownPose) {
+    // This mask uses no outline, so detection could only contribute the pose.
+    return { ...cropOptions, planePose: knownPose };
+  }
   const [outline] = decodeRings(cropOptions.rings, job.photo);
   if (outline && reachesEverySide(outline, corners)) {
     return cropOptions;
@@ -32,7 +34,7 @@ async function updateOutline(job, corners, cropOptions) {
   return { ...cropOptions, rings, clipScale: 1, planePose: cropOptions.planePose ?? pose };
 }
 
-/** `cropQuad` is returned unchanged. `previousOptions` are given when handles were moved. */
+/** `cropQuad` is returned unchanged. `previousOptions` hold the mask, or all of a moved crop's. */
 export async function createQuadCandidate(job, cropQuad, previousOptions) {
   const { photo } = job;
   const corners = convertQuadToPixels(cropQuad, photo);
@@ -43,9 +45,7 @@ export async function createQuadCandidate(job, cropQuad, previousOptions) {
   const cropOptions = await updateOutline(job, corners, initialOptions);
 
   const [outline] = getClippedRings(corners, cropOptions, photo);
-  const hasMagnetOutline = outline && getCoverage(outline, corners) >= MIN_MAGNET_COVERAGE;
-  const maskMode = previousOptions?.maskMode ?? (hasMagnetOutline ? "outline" : "rectangle");
-  const { focalLength35mm, planePose } = cropOptions;
+  const { maskMode, focalLength35mm, planePose } = cropOptions;
   const rectifiedAspectRatio = estimateAspectRatio(
     corners,
     { ...photo, focalLength35mm },

@@ -13,7 +13,7 @@ const MARGIN_RATIO = 0.1;
 const MIN_MARGIN_PX = 16;
 
 /** The share of the quad `corners` that lies inside `outline`. */
-export function getCoverage(outline, corners) {
+function getCoverage(outline, corners) {
   return getPolygonArea(clipPolygon(outline, corners)) / getPolygonArea(corners);
 }
 
