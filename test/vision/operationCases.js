@@ -48,7 +48,6 @@ function runOperations(cv) {
     premultiplyAlpha: [cv.premultiplyAlpha(translucentPixel), [2, 4, 6, 51]],
     unpremultiplyAlpha: [cv.unpremultiplyAlpha(translucentPixel), [50, 100, 150, 51]],
 
-    applyGaussianBlur: [cv.applyGaussianBlur(impulse, 0.5), [0, 0, 0.96, 7.08, 0.96, 0, 0]],
     applyBoxBlur: [cv.applyBoxBlur(first, 3), [2, 4.67, 7.33]],
     getDerivative: [cv.getDerivative(first, "x"), [1.5, 4, 2.5]],
     applyMorphology: [cv.applyMorphology(impulse, "dilate", 2), [0, 9, 9, 9, 9, 9, 0]],

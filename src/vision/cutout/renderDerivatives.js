@@ -7,7 +7,9 @@ import {
 import { getShadowName, getThumbnailName } from "@/domain/assetNames";
 
 const SHADOW_LONG_EDGE_PX = 128;
-const SHADOW_SIGMA_RATIO = 0.025;
+
+// Together these box blurs approximate a Gaussian whose sigma is 2.5% of SHADOW_LONG_EDGE_PX.
+const SHADOW_BLUR_SIZES_PX = [5, 7, 7];
 
 // A cell counts as opaque above this mean alpha, so that thin parts can be touched.
 const MIN_HIT_ALPHA = 8;
@@ -34,7 +36,10 @@ function renderShadow(cv, alpha) {
   const silhouette = cv.resizeMatrix(alpha, scaleToLongEdge(alpha, SHADOW_LONG_EDGE_PX), "area");
   const padded = cv.padMatrix(silhouette, Math.round(SHADOW_PADDING_RATIO * SHADOW_LONG_EDGE_PX));
   const black = cv.createFilledMatrix({ ...padded, channelCount: 3 }, 0);
-  const blurred = cv.applyGaussianBlur(padded, SHADOW_SIGMA_RATIO * SHADOW_LONG_EDGE_PX);
+  const blurred = SHADOW_BLUR_SIZES_PX.reduce(
+    (source, size) => cv.applyBoxBlur(source, size),
+    padded,
+  );
   return cv.mergeChannels([black, blurred]);
 }
 

@@ -3,10 +3,6 @@ import { BORDER_CODES, DEPTH_CODES } from "./codes";
 const MORPHOLOGY_CODES = { erode: 0, dilate: 1, open: 2, close: 3 };
 const KERNEL_SHAPE_CODES = { square: 0, disc: 2 };
 
-export function applyGaussianBlur(context, source, sigma) {
-  return context.computeMatrix("GaussianBlur", [source], [context.createSize(0, 0), sigma]);
-}
-
 /** The mean over a square window. Its cost does not depend on `windowSize`. */
 export function applyBoxBlur(context, source, windowSize) {
   const parameters = [context.createSize(windowSize, windowSize), context.createPoint(-1, -1)];

@@ -7,16 +7,19 @@ const STATISTIC_COUNT = 5;
 
 function createContour(context, points) {
   const coordinates = [];
-  points.forEach(({ x, y }) => coordinates.push(Math.round(x), Math.round(y)));
+  for (const { x, y } of points) {
+    coordinates.push(Math.round(x), Math.round(y));
+  }
   return context.trackHandle(context.backend.createContour(coordinates));
 }
 
 function readContour(context, handle) {
   const coordinates = context.backend.readMatrix(handle, "int32");
-  return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
-    x: coordinates[2 * index],
-    y: coordinates[2 * index + 1],
-  }));
+  const points = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    points.push({ x: coordinates[index], y: coordinates[index + 1] });
+  }
+  return points;
 }
 
 /** Returns the outer boundary of each region of `mask` as the indexes of its boundary pixels. */

@@ -1,9 +1,7 @@
 import clamp from "lodash/clamp";
 import {
   chainHomographies,
-  createScaling,
   createSquareToQuad,
-  createTranslation,
   invertHomography,
   transformPoints,
 } from "@/utils/geometry/homography";
@@ -21,10 +19,7 @@ export const FRONTAL_POSE = { slopeX: 0, slopeY: 0, focalLength35mm: 31 };
 /** Maps a pixel to (x, y) of its viewing ray (x, y, 1). 35 mm equivalence uses the diagonal. */
 function getPhotoToRay(focalLength35mm, { width, height }) {
   const focalLengthPx = (focalLength35mm * Math.hypot(width, height)) / FULL_FRAME_DIAGONAL_MM;
-  return chainHomographies(
-    createTranslation(-width / 2, -height / 2),
-    createScaling(1 / focalLengthPx),
-  );
+  return [1, 0, -width / 2, 0, 1, -height / 2, 0, 0, focalLengthPx];
 }
 
 /** Maps pixels to a front view of the plane, by the smallest rotation of the camera. */
@@ -50,11 +45,12 @@ export function getVanishingPose(corners, focalLength35mm, photoSize) {
 
 /** The largest angle in radians between the plane's normal and the viewing ray of any point. */
 function getMaxViewingAngle(points, { slopeX, slopeY, focalLength35mm }, photoSize) {
-  const cosines = transformPoints(getPhotoToRay(focalLength35mm, photoSize), points).map(
-    ({ x, y }) =>
-      (x * slopeX + y * slopeY + 1) / (Math.hypot(x, y, 1) * Math.hypot(slopeX, slopeY, 1)),
-  );
-  return Math.acos(Math.min(...cosines));
+  let minProjection = Infinity;
+  for (const { x, y } of transformPoints(getPhotoToRay(focalLength35mm, photoSize), points)) {
+    const projection = (x * slopeX + y * slopeY + 1) / Math.sqrt(x * x + y * y + 1);
+    minProjection = Math.min(minProjection, projection);
+  }
+  return Math.acos(minProjection / Math.hypot(slopeX, slopeY, 1));
 }
 
 /**

@@ -13,7 +13,8 @@ const CAUCHY_SCALE = 2;
 // quad that needs more tilt than that counts as a trapezoid.
 const OUTLIER_COST = 12;
 
-const REWEIGHTING_COUNT = 2;
+const MAX_REWEIGHTING_COUNT = 2;
+const MIN_COST_DECREASE = 0.001;
 const SOLVER_OPTIONS = {
   maxIterations: 4,
   damping: 1,
@@ -72,8 +73,12 @@ export function refinePose(initialPose, problem) {
   const weights = getCauchyWeights(initialPose, problem);
   const initialWeights = weights.map((weight) => weight / Math.max(...weights));
   let pose = solveWeightedPose(initialPose, initialWeights, problem);
-  for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration += 1) {
+  for (let iteration = 0; iteration < MAX_REWEIGHTING_COUNT; iteration += 1) {
+    const previousCost = getPoseCost(pose, problem);
     pose = solveWeightedPose(pose, getCauchyWeights(pose, problem), problem);
+    if (previousCost - getPoseCost(pose, problem) < MIN_COST_DECREASE) {
+      break;
+    }
   }
   return pose;
 }
