@@ -1,11 +1,13 @@
 import memoize from "lodash/memoize";
 import { memoizeByReference } from "@/utils/memoizeByReference";
 
-// The emoji selector, Latin and Greek letters, combining accents and typographic punctuation.
+// The emoji selector, Latin and Greek letters, combining accents, punctuation and one Han variant.
 // Kana, Hangul and Cyrillic stay composed, because their marks make different letters.
-const FOLDABLE_CHARACTERS = /[\ufe0f\u00df-\u03ce\u1e00-\u201f]/g;
-const IGNORED_CHARACTERS = /[\p{M}\p{Cf}]/gu;
-const TERM_SEPARATORS = /[ ,、。]/;
+const FOLDABLE_CHARACTERS = /[\ufe0f'臺\u00df-\u03ce\u1e00-\u201f]/g;
+// People leave out the apostrophe in "Xi'an" or "Hawaiʻi" as they leave out accents.
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'‘’ʻʼ]/gu;
+// The full stop is here also because a phone's keyboard types one for a double space.
+const TERM_SEPARATORS = /[ ,、.。·・"-]/;
 const HIRAGANA = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
@@ -22,7 +24,7 @@ const VARIANTS_BY_SPELLING = {
   ss: "ß",
   th: "þ",
   σ: "ς",
-  "'": "‘’ʻʼ",
+  台: "臺",
   '"': "“”",
   "-": "‐–—",
 };
