@@ -12,17 +12,34 @@ const MINUS_SIGN = /^[-−–] ?\p{Sc}?[\d.,]/u;
 // Only the signs that name one currency. "$", "¥" and "元" each name several.
 const CURRENCIES_BY_SIGN = { "€": "EUR", "£": "GBP", 円: "JPY", "₩": "KRW", 원: "KRW" };
 
+// The number pad of an Arabic or Persian region types these. Each block starts at a multiple of 16.
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const LOCALES_BY_GROUP_SEPARATOR = { ",": "en-US", ".": "de-DE", "'": "de-CH", "’": "de-CH" };
+
+/**
+ * Returns a locale that writes numbers with the device's separators. The device's own tag will not
+ * do: Intl has no data for Japanese in Spain, "ja-ES", and falls back on Japan's separators.
+ */
+export function selectNumberLocale({ digitGroupingSeparator, decimalSeparator }) {
+  return (
+    LOCALES_BY_GROUP_SEPARATOR[digitGroupingSeparator] ??
+    (decimalSeparator === "," ? "fr-FR" : "de-CH")
+  );
+}
+
 const getSeparators = memoize((locale) => {
   // Spanish does not group a number of four digits.
   const separators = new Intl.NumberFormat(locale).format(1234567.5).match(/\P{Nd}/gu);
   return { groupSeparator: separators[0], decimalSeparator: separators.at(-1) };
 });
 
-// Chinese and Japanese keyboards put "。" and "、" on the full stop and comma keys.
+// Chinese and Japanese keyboards put "。" and "、" on the full stop and comma keys. U+066B is the
+// Arabic decimal separator.
 function foldPriceText(text) {
   return text
     .normalize("NFKC")
-    .replaceAll("。", ".")
+    .replace(ARABIC_INDIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/[。\u066b]/g, ".")
     .replaceAll("、", ",")
     .replaceAll("’", "'")
     .trim();

@@ -1,6 +1,12 @@
 import * as fc from "fast-check";
 import { MAX_PRICE } from "@/constants/limits";
-import { findTypedCurrency, formatMoney, formatPriceInput, parsePrice } from "./price";
+import {
+  findTypedCurrency,
+  formatMoney,
+  formatPriceInput,
+  parsePrice,
+  selectNumberLocale,
+} from "./price";
 import { magnetFieldSchemas } from "./schemas";
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 1000 };
@@ -32,6 +38,8 @@ describe("parsePrice", () => {
     ["4。5元", "zh-CN", 4.5],
     ["NT$120", "zh-TW", 120],
     ["5,000원", "ko-KR", 5000],
+    ["٤٫٥٠", "ar-EG", 4.5],
+    ["۱۲۰۰", "fa-IR", 1200],
     [" €4.5 ", "en-US", 4.5],
     ["4,50 €", "es-ES", 4.5],
   ])("reads %j in %s as %p", (text, locale, price) => {
@@ -85,6 +93,22 @@ describe("parsePrice", () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 });
+
+test.each([
+  [",", ".", "1,200", { price: 1200 }],
+  [".", ",", "1.200", { price: 1200 }],
+  [".", ",", "4,999", { errorCode: "priceTooManyDecimals" }],
+  ["\u202f", ",", "4,999", { errorCode: "priceTooManyDecimals" }],
+  ["\u00a0", ".", "4,999", { errorCode: "priceTooManyDecimals" }],
+  ["’", ".", "1’200", { price: 1200 }],
+])(
+  "a device with the separators %j and %j reads %j as %j",
+  (digitGroupingSeparator, decimalSeparator, text, expectedResult) => {
+    const locale = selectNumberLocale({ digitGroupingSeparator, decimalSeparator });
+
+    expect(parsePrice(text, locale)).toEqual(expectedResult);
+  },
+);
 
 test.each([
   [" €4.5", "EUR"],

@@ -1,7 +1,8 @@
 import { useLocales } from "expo-localization";
+import { selectNumberLocale } from "@/domain/price";
 
 /** The number conventions and the currency of the phone's region, whatever the app's language. */
 export function useDeviceRegion() {
-  const [{ languageCode, regionCode, currencyCode }] = useLocales();
-  return { locale: [languageCode, regionCode].filter(Boolean).join("-"), currencyCode };
+  const [deviceLocale] = useLocales();
+  return { locale: selectNumberLocale(deviceLocale), currencyCode: deviceLocale.currencyCode };
 }
