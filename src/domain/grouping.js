@@ -1,57 +1,90 @@
+import difference from "lodash/difference";
+import flatMap from "lodash/flatMap";
+import mapValues from "lodash/mapValues";
+import partition from "lodash/partition";
 import { groupByKey } from "@/utils/groupByKey";
 import { getTextComparator } from "./collation";
-import { getPlaceKey, listPlaces } from "./places";
+import { getPlaceKey, getPlaceLabel } from "./places";
 
 // A group is `{ key, magnets }`. The key is "" for the magnets that lack the grouped field.
 
-export const GROUPINGS = ["all", "month", "place"];
+function compareDescending(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? 1 : -1;
+}
 
 /** Returns `magnets` ordered by the ISO timestamp in `field`, the latest first. */
 export function sortLatestFirst(magnets, field) {
-  // Sorting the timestamps themselves needs no comparator, which is slow to call without a JIT.
-  const magnetsByTimestamp = groupByKey(magnets, (magnet) => magnet[field]);
-  const timestamps = [...magnetsByTimestamp.keys()].sort().reverse();
-  return timestamps.flatMap((timestamp) => magnetsByTimestamp.get(timestamp));
+  return [...magnets].sort((first, second) => compareDescending(first[field], second[field]));
 }
 
-function groupByMonth(magnets) {
-  const datedMagnets = magnets.filter(({ purchaseDate }) => purchaseDate !== null);
-  const magnetsByMonth = groupByKey(sortLatestFirst(datedMagnets, "purchaseDate"), (magnet) =>
-    magnet.purchaseDate.slice(0, "YYYY-MM".length),
+const GROUPING_RULES = {
+  all: {
+    getKey: () => "all",
+    createGroup: (key, magnets) => ({ key, magnets }),
+    compareGroups: () => 0,
+  },
+  month: {
+    getKey: ({ purchaseDate }) => purchaseDate?.slice(0, "YYYY-MM".length) ?? "",
+    createGroup: (key, magnets) => ({ key, magnets: sortLatestFirst(magnets, "purchaseDate") }),
+    compareGroups: (first, second) => compareDescending(first.key, second.key),
+  },
+  place: {
+    getKey: ({ place }) => getPlaceKey(place),
+    createGroup: (key, magnets) => ({ key, label: key && getPlaceLabel(magnets), magnets }),
+    compareGroups: (first, second, compareText) => compareText(first.label, second.label),
+  },
+};
+
+export const GROUPINGS = Object.keys(GROUPING_RULES);
+
+/** Returns the magnets of `magnetsById` that `otherMagnetsById` lacks or holds another version of. */
+function subtractMagnets(magnetsById, otherMagnetsById) {
+  return [...magnetsById.values()].filter((magnet) => otherMagnetsById.get(magnet.id) !== magnet);
+}
+
+function updateGroups(groups, rule, { removedMagnets, addedMagnets }, compareText) {
+  const changedKeys = new Set([...removedMagnets, ...addedMagnets].map(rule.getKey));
+  const [changedGroups, unchangedGroups] = partition(groups, ({ key }) => changedKeys.has(key));
+  const keptMagnets = difference(flatMap(changedGroups, "magnets"), removedMagnets);
+  const magnets = sortLatestFirst([...keptMagnets, ...addedMagnets], "createdAt");
+  const rebuiltGroups = Array.from(groupByKey(magnets, rule.getKey), ([key, groupMagnets]) =>
+    rule.createGroup(key, groupMagnets),
   );
-  return [
-    ...Array.from(magnetsByMonth, ([key, monthMagnets]) => ({ key, magnets: monthMagnets })),
-    { key: "", magnets: magnets.filter(({ purchaseDate }) => purchaseDate === null) },
-  ];
+  const [keyedGroups, keylessGroups] = partition([...unchangedGroups, ...rebuiltGroups], "key");
+  keyedGroups.sort((first, second) => rule.compareGroups(first, second, compareText));
+  return [...keyedGroups, ...keylessGroups];
 }
 
-function groupByPlace(magnets, language) {
+/**
+ * Returns `indexMagnets(magnetsById)`, which returns the sorted groups of each grouping, so that no
+ * search or regroup has to sort. It rebuilds only the groups that changed since its previous call.
+ */
+export function createLibraryIndexer(language) {
   const compareText = getTextComparator(language);
-  return [
-    ...listPlaces(magnets).sort((first, second) => compareText(first.label, second.label)),
-    { key: "", magnets: magnets.filter(({ place }) => getPlaceKey(place) === "") },
-  ];
-}
+  let indexedMagnetsById = new Map();
+  let index = mapValues(GROUPING_RULES, () => []);
 
-function removeEmptyGroups(groups) {
-  return groups.filter((group) => group.magnets.length > 0);
-}
-
-/** Returns the sorted groups of each grouping, so that no search or regroup has to sort. */
-export function createLibraryIndex(magnets, language) {
-  const sortedMagnets = sortLatestFirst(magnets, "createdAt");
-  return {
-    all: removeEmptyGroups([{ key: "all", magnets: sortedMagnets }]),
-    month: removeEmptyGroups(groupByMonth(sortedMagnets)),
-    place: removeEmptyGroups(groupByPlace(sortedMagnets, language)),
+  return function indexMagnets(magnetsById) {
+    const changes = {
+      removedMagnets: subtractMagnets(indexedMagnetsById, magnetsById),
+      addedMagnets: subtractMagnets(magnetsById, indexedMagnetsById),
+    };
+    indexedMagnetsById = magnetsById;
+    index = mapValues(GROUPING_RULES, (rule, grouping) =>
+      updateGroups(index[grouping], rule, changes, compareText),
+    );
+    return index;
   };
 }
 
-/** Returns `groups` with only the magnets that satisfy `predicate`. */
+/** Returns the `groups` that have magnets which satisfy `predicate`, with only those magnets. */
 export function filterGroups(groups, predicate) {
-  return removeEmptyGroups(
-    groups.map(({ key, label, magnets }) => ({ key, label, magnets: magnets.filter(predicate) })),
-  );
+  return groups
+    .map(({ key, label, magnets }) => ({ key, label, magnets: magnets.filter(predicate) }))
+    .filter((group) => group.magnets.length > 0);
 }
 
 /**

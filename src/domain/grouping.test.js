@@ -1,9 +1,13 @@
 import * as fc from "fast-check";
-import { buildGridItems, createLibraryIndex, filterGroups, GROUPINGS } from "./grouping";
+import { buildGridItems, createLibraryIndexer, filterGroups, GROUPINGS } from "./grouping";
 
 const SEED = 5;
+const anyFields = fc.record({
+  place: fc.constantFrom(null, "Rome", "rome ", "Kyoto", "__proto__", "\u200b"),
+  purchaseDate: fc.constantFrom(null, "2023-05-01", "2023-05-31", "2024-01-01"),
+});
 
-function createIndex(fieldSets, language = "en") {
+function createMagnetsById(fieldSets) {
   const magnets = fieldSets.map((fields, index) => ({
     id: index,
     place: null,
@@ -11,7 +15,11 @@ function createIndex(fieldSets, language = "en") {
     createdAt: new Date(index).toISOString(),
     ...fields,
   }));
-  return createLibraryIndex(magnets, language);
+  return new Map(magnets.map((magnet) => [magnet.id, magnet]));
+}
+
+function createIndex(fieldSets, language = "en") {
+  return createLibraryIndexer(language)(createMagnetsById(fieldSets));
 }
 
 function getIds({ magnets }) {
@@ -76,10 +84,6 @@ test("buildGridItems gives a group of one magnet a single row", () => {
 });
 
 test("every grouping puts each magnet in the grid exactly once", () => {
-  const anyFields = fc.record({
-    place: fc.constantFrom(null, "Rome", "rome ", "Kyoto", "__proto__", "\u200b"),
-    purchaseDate: fc.constantFrom(null, "2023-05-01", "2023-05-31", "2024-01-01"),
-  });
   const property = fc.property(
     fc.array(anyFields, { maxLength: 30 }),
     fc.constantFrom(...GROUPINGS),
@@ -90,6 +94,24 @@ test("every grouping puts each magnet in the grid exactly once", () => {
       expect(ids.sort((first, second) => first - second)).toEqual([...fieldSets.keys()]);
     },
   );
+
+  fc.assert(property, { seed: SEED });
+});
+
+test("an index that is updated after edits and deletions equals a new index", () => {
+  const anyEdits = fc.array(fc.tuple(fc.nat(9), fc.option(anyFields)));
+  const property = fc.property(anyEdits, (edits) => {
+    const indexMagnets = createLibraryIndexer("en");
+    const magnetsById = createMagnetsById([{}, {}, {}]);
+    for (const [id, fields] of edits) {
+      if (fields === null) {
+        magnetsById.delete(id);
+      } else {
+        magnetsById.set(id, { id, createdAt: new Date(id).toISOString(), ...fields });
+      }
+      expect(indexMagnets(new Map(magnetsById))).toEqual(createLibraryIndexer("en")(magnetsById));
+    }
+  });
 
   fc.assert(property, { seed: SEED });
 });

@@ -22,13 +22,18 @@ function selectSpelling(magnets) {
   return spelling;
 }
 
+/** Returns the best spelling of the place that `magnets` share. */
+export function getPlaceLabel(magnets) {
+  return selectSpelling(magnets).trim();
+}
+
 /** Returns `{ key, label, magnets }` for each place, in the order of its first magnet. */
 export function listPlaces(magnets) {
   const magnetsByKey = groupByKey(magnets, ({ place }) => getPlaceKey(place));
   magnetsByKey.delete("");
   return Array.from(magnetsByKey, ([key, placeMagnets]) => ({
     key,
-    label: selectSpelling(placeMagnets).trim(),
+    label: getPlaceLabel(placeMagnets),
     magnets: placeMagnets,
   }));
 }

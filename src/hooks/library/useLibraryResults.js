@@ -1,7 +1,7 @@
 import sumBy from "lodash/sumBy";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { createMagnetPredicate, EMPTY_FILTERS, findPlacedMagnetIds } from "@/domain/filters";
-import { createLibraryIndex, filterGroups } from "@/domain/grouping";
+import { createLibraryIndexer, filterGroups } from "@/domain/grouping";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useCollectionStore } from "@/stores/collectionStore";
 
@@ -30,7 +30,8 @@ export function useLibraryResults() {
   const magnets = useDeferredValue(storedMagnets, NO_MAGNETS);
   const placedMagnetIds = useDeferredValue(usePlacedMagnetIds());
 
-  const index = useMemo(() => createLibraryIndex(magnets.values(), language), [magnets, language]);
+  const indexMagnets = useMemo(() => createLibraryIndexer(language), [language]);
+  const index = useMemo(() => indexMagnets(magnets), [indexMagnets, magnets]);
   const findGroups = useCallback(
     ({ query, filters, grouping }) =>
       filterGroups(index[grouping], createMagnetPredicate({ query, filters, placedMagnetIds })),
