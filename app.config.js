@@ -83,6 +83,8 @@ module.exports = {
       },
     ],
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_PROMPTS) }],
+    // The buttons follow the Appearance setting only when Android draws no scrim behind them.
+    ["expo-navigation-bar", { enforceContrast: false }],
     [
       "expo-splash-screen",
       {

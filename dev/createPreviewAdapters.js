@@ -21,6 +21,10 @@ async function openPreviewDatabase() {
   return getConnection();
 }
 
+function applyBrowserAppearance(appearance) {
+  document.documentElement.style.colorScheme = appearance === "system" ? "light dark" : appearance;
+}
+
 export async function createPreviewAdapters() {
   const assetStore = await createBrowserAssetStore();
   const networkMonitor = createFakeNetworkMonitor();
@@ -38,6 +42,7 @@ export async function createPreviewAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    applyAppearance: applyBrowserAppearance,
     DatePicker: BrowserDatePicker,
     photoSource: createBrowserPhotoSource(assetStore),
     imageProcessor: createBrowserImageProcessor(assetStore),

@@ -1,4 +1,5 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -9,6 +10,7 @@ import { ServicesContext } from "@/contexts/ServicesContext";
 import { useStartUp } from "@/hooks/useStartUp";
 import { AppShell } from "@/navigation/AppShell";
 import { FailureScreen } from "@/screens/FailureScreen";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 preventAutoHideAsync();
 
@@ -23,6 +25,11 @@ function CrashFallback({ error, resetErrorBoundary }) {
 /** `adapters` implements the interfaces that docs/architecture.md lists. */
 export function App({ adapters }) {
   const { services, error, retryStartUp } = useStartUp(adapters);
+  const appearance = useSettingsStore((settings) => settings.appearance);
+
+  useEffect(() => {
+    adapters.applyAppearance(appearance);
+  }, [adapters, appearance]);
 
   return (
     <GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { loadStoreBillingModule } from "../../modules/store-billing";
+import { applyAppearance } from "./appearance";
 import { createAssetStore } from "./assetStore";
 import { createCloudStore } from "./cloud/cloudStore";
 import { openDatabase } from "./database";
@@ -16,6 +17,7 @@ export function createPhoneAdapters() {
     assetStore,
     settingsStorage: AsyncStorage,
     networkMonitor,
+    applyAppearance,
     DatePicker: NativeDatePicker,
     photoSource: createPhotoSource(assetStore),
     imageProcessor: createNativeImageProcessor(assetStore),

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { SnackbarHost } from "@/components/common/SnackbarHost";
@@ -12,9 +13,16 @@ export function AppShell() {
   const hasOverlay = useHasOverlay();
   useBackgroundTasks();
 
+  // A collapsable view would detach and reattach the native stack whenever `aria-hidden` changed.
   return (
-    <View aria-hidden={hasOverlay} style={[styles.shell, { backgroundColor: colors.background }]}>
+    <View
+      testID="app-shell"
+      collapsable={false}
+      aria-hidden={hasOverlay}
+      style={[styles.shell, { backgroundColor: colors.background }]}
+    >
       <StatusBar style={dark ? "light" : "dark"} />
+      <NavigationBar style="auto" />
       <RootNavigator />
       <SnackbarHost />
     </View>
