@@ -8,6 +8,17 @@ test("a first launch opens Onboarding", async () => {
   expect(screen.getByRole("button", { name: "Start fresh" })).toBeOnTheScreen();
 });
 
+test("the view that an overlay hides is never flattened", async () => {
+  await renderApp(createTestAdapters());
+
+  await pressControl("Language: English");
+
+  expect(screen.getByTestId("app-shell", { includeHiddenElements: true }).props).toMatchObject({
+    "aria-hidden": true,
+    collapsable: false,
+  });
+});
+
 test("Retry starts the app after the database failed to open", async () => {
   const adapters = createTestAdapters();
   const openDatabase = jest.fn(adapters.openDatabase).mockRejectedValueOnce(new Error("I/O error"));

@@ -1,4 +1,6 @@
-import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { applyAppearance } from "@/adapters/appearance";
 import { NativeDatePicker } from "@/adapters/datePicker/NativeDatePicker";
 import { App } from "@/App";
 import { hideSnackbarMessage } from "@/stores/snackbarStore";
@@ -6,7 +8,7 @@ import { hideSnackbarMessage } from "@/stores/snackbarStore";
 /** Renders the whole app on `adapters`, as at launch, and waits for its first screen. */
 export async function renderApp(adapters) {
   hideSnackbarMessage();
-  render(<App adapters={{ DatePicker: NativeDatePicker, ...adapters }} />);
+  render(<App adapters={{ applyAppearance, DatePicker: NativeDatePicker, ...adapters }} />);
   await screen.findAllByRole("heading");
 }
 
@@ -16,13 +18,54 @@ export async function renderOnboardedApp(services) {
   await renderApp(services.adapters);
 }
 
-export async function pressControl(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
+function isTouchable(element) {
+  const { pointerEvents } = StyleSheet.flatten(element.props.style) ?? {};
+  return pointerEvents !== "none" && (element.parent === null || isTouchable(element.parent));
 }
 
-export async function openTab(name) {
-  // On a busy machine, `userEvent.press` can last long enough to count as a long press.
-  fireEvent.press(await screen.findByLabelText(name));
+function expectPressable(control) {
+  expect(control).toBeEnabled();
+  expect(isTouchable(control)).toBe(true);
+}
+
+async function firePress(control) {
+  // The handler's promise is not awaited, because it can stay pending until a later press.
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+/**
+ * Presses the control once it is enabled and touchable. `userEvent.press` would hold it on a real
+ * timer, and lose the press to a long press or a re-render when the machine is busy.
+ */
+function pressWhenReady(getControl) {
+  return waitFor(() => {
+    const control = getControl();
+    expectPressable(control);
+    return firePress(control);
+  });
+}
+
+export function pressControl(name, role = "button") {
+  return pressWhenReady(() => screen.getByRole(role, { name }));
+}
+
+/** Presses the button `name`, then whichever button has that name next, with no time in between. */
+export async function doubleTapControl(name) {
+  const getButton = () => screen.getByRole("button", { name });
+  await waitFor(() => expectPressable(getButton()));
+  jest.useFakeTimers();
+  try {
+    await firePress(getButton());
+    await firePress(getButton());
+  } finally {
+    jest.useRealTimers();
+  }
+}
+
+export function openTab(name) {
+  return pressWhenReady(() => screen.getByLabelText(name));
 }
 
 /** Replaces the text of the field that is labelled `label`. */

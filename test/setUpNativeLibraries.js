@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -7,6 +8,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
@@ -25,3 +27,6 @@ Object.assign(NativeModules, {
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The automatic cleanup yields first, which lets a timer update the app outside `act`.
+afterEach(cleanupAsync);
