@@ -1,9 +1,9 @@
-import { useState } from "react";
 import { ListRow } from "@/components/common/ListRow";
 import { ListSection } from "@/components/common/ListSection";
 import { OptionSheet } from "@/components/sheet/OptionSheet";
 import { LANGUAGE_NAMES } from "@/constants/languages";
 import { APPEARANCES } from "@/constants/theme";
+import { useOpenOverlay } from "@/hooks/useOpenOverlay";
 import { useSettingsUpdate } from "@/hooks/useSettingsUpdate";
 import { useTranslation } from "@/hooks/useTranslation";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -19,8 +19,7 @@ export function DisplaySection() {
   const { t, language } = useTranslation();
   const updateSettings = useSettingsUpdate();
   const appearance = useSettingsStore((settings) => settings.appearance);
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const closeSheet = () => setOpenSheetName(null);
+  const { openOverlay, getOverlayProps } = useOpenOverlay();
 
   const appearanceOptions = APPEARANCES.map((value) => ({
     value,
@@ -36,24 +35,23 @@ export function DisplaySection() {
           title={t("settings.language")}
           subtitle={LANGUAGE_NAMES[language]}
           hasChevron
-          onPress={() => setOpenSheetName("language")}
+          onPress={() => openOverlay("language")}
         />
         <ListRow
           icon="circle-half-full"
           title={t("settings.appearance")}
           subtitle={t(`settings.appearances.${appearance}`)}
           hasChevron
-          onPress={() => setOpenSheetName("appearance")}
+          onPress={() => openOverlay("appearance")}
         />
       </ListSection>
-      <LanguageSheet isVisible={openSheetName === "language"} onClose={closeSheet} />
+      <LanguageSheet {...getOverlayProps("language")} />
       <OptionSheet
-        isVisible={openSheetName === "appearance"}
+        {...getOverlayProps("appearance")}
         title={t("settings.appearance")}
         options={appearanceOptions}
         value={appearance}
         onChange={(value) => updateSettings({ appearance: value })}
-        onClose={closeSheet}
       />
     </>
   );
