@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { useCollectionStore } from "@/stores/collectionStore";
 import { createTestBoard, createTestMagnet, createTestServices } from "../../test/factories";
 import { pickDate } from "../../test/pickDate";
-import { pressControl, renderOnboardedApp } from "../../test/renderApp";
+import { doubleTapControl, pressControl, renderOnboardedApp } from "../../test/renderApp";
 
 async function openDetail(fields) {
   const services = await createTestServices();
@@ -49,6 +49,14 @@ test("Delete warns that the magnet leaves every board", async () => {
   await pressControl("Delete");
 
   expect(await screen.findByText(/every board/)).toBeOnTheScreen();
+});
+
+test("the second tap of a double tap on Delete does not confirm", async () => {
+  await openDetail();
+
+  await doubleTapControl("Delete");
+
+  expect(useCollectionStore.getState().magnets.size).toBe(1);
 });
 
 test("a confirmed deletion returns to the Library", async () => {

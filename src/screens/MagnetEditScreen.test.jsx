@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { createTestMagnet, createTestServices } from "../../test/factories";
 import { pickDate } from "../../test/pickDate";
-import { enterText, pressControl, renderOnboardedApp } from "../../test/renderApp";
+import {
+  doubleTapControl,
+  enterText,
+  pressControl,
+  renderOnboardedApp,
+} from "../../test/renderApp";
 
 function findHeading(name) {
   return screen.findByRole("heading", { name });
@@ -155,6 +160,14 @@ describe("a captured batch", () => {
     await pressControl("Save");
 
     expect(await listSaved("name")).toEqual(["Tram", "Tile"]);
+  });
+
+  test("a double tap on Save and next advances by one magnet", async () => {
+    await captureBatch();
+
+    await doubleTapControl(/^Save/);
+
+    expect(screen.getByRole("heading", { name: "Magnet 2 of 2" })).toBeOnTheScreen();
   });
 
   test("stepping back shows what was saved", async () => {

@@ -6,10 +6,14 @@ import { AppText } from "@/components/common/AppText";
 import { IconBadge } from "@/components/common/IconBadge";
 import { RADII, SPACING } from "@/constants/theme";
 import { useAppTheme } from "@/contexts/AppThemeContext";
+import { useIsTouchable } from "@/hooks/useIsTouchable";
 import { useOverlay } from "@/hooks/useOverlay";
 import { useTranslation } from "@/hooks/useTranslation";
 
-/** A question with two equal buttons. `children`, such as a field, go above the buttons. */
+/**
+ * A question with two equal buttons. `children`, such as a field, go above the buttons. While
+ * `isLoading` the action is under way, so it cannot be cancelled.
+ */
 export function ConfirmDialog({
   isVisible,
   icon,
@@ -26,16 +30,21 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isTouchable = useIsTouchable(isVisible);
+  const buttonStyle = [styles.button, !isTouchable && styles.untouchable];
+  const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   useOverlay(isVisible);
 
   return (
     <Portal>
       <Modal
         visible={isVisible}
-        onDismiss={onCancel}
+        dismissable={isTouchable}
+        dismissableBackButton
+        onDismiss={isLoading ? undefined : onCancel}
         overlayAccessibilityLabel={t("common.close")}
         style={[styles.container, { paddingBottom: SPACING.xl + keyboardHeight }]}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[styles.dialog, surfaceStyle]}
       >
         <ScrollView
           role="alertdialog"
@@ -43,7 +52,7 @@ export function ConfirmDialog({
           aria-hidden={!isVisible}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          style={!isVisible && styles.closing}
+          style={!isVisible && styles.untouchable}
           contentContainerStyle={styles.content}
         >
           {icon && (
@@ -62,14 +71,15 @@ export function ConfirmDialog({
             <AppButton
               variant="neutral"
               label={cancelLabel ?? t("common.cancel")}
-              style={styles.button}
+              disabled={isLoading}
+              style={buttonStyle}
               onPress={onCancel}
             />
             <AppButton
               variant={isDestructive ? "destructive" : "filled"}
               label={confirmLabel}
               isLoading={isLoading}
-              style={styles.button}
+              style={buttonStyle}
               onPress={onConfirm}
             />
           </View>
@@ -81,8 +91,14 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", padding: SPACING.xl },
-  dialog: { width: "100%", maxWidth: 380, maxHeight: "100%", borderRadius: RADII.dialog },
-  closing: { pointerEvents: "none" },
+  dialog: {
+    width: "100%",
+    maxWidth: 380,
+    maxHeight: "100%",
+    borderRadius: RADII.dialog,
+    borderWidth: 1,
+  },
+  untouchable: { pointerEvents: "none" },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, marginTop: SPACING.sm },
   button: { flexGrow: 1, minWidth: "45%" },

@@ -6,6 +6,7 @@ import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { DiscardGuard } from "@/components/dialog/DiscardGuard";
 import { FormLayout } from "@/components/input/FormLayout";
 import { useMagnetForm } from "@/hooks/magnet/useMagnetForm";
+import { useIsTouchable } from "@/hooks/useIsTouchable";
 import { useTranslation } from "@/hooks/useTranslation";
 import { BatchPreview } from "./BatchPreview";
 import { MagnetFields } from "./MagnetFields";
@@ -26,6 +27,7 @@ export function MagnetEditStep({
   const isBatch = batch.length > 1;
   const batchIds = batch.map(({ id }) => id);
   const { control, isDirty, isSaving, saveMagnet, setFocus } = useMagnetForm(magnet, batchIds);
+  const isTouchable = useIsTouchable();
   const saveAndSelect = ({ id }) => saveMagnet(() => onSelect(id));
   const saveAndFinish = () => saveMagnet(onFinish);
 
@@ -33,7 +35,7 @@ export function MagnetEditStep({
     <AppButton
       label={nextMagnet ? t("magnetEdit.saveAndNext") : t("common.save")}
       isLoading={isSaving}
-      style={styles.saveButton}
+      style={[styles.saveButton, !isTouchable && styles.untouchable]}
       onPress={() => (nextMagnet ? saveAndSelect(nextMagnet) : saveAndFinish())}
     />
   );
@@ -76,4 +78,5 @@ export function MagnetEditStep({
 
 const styles = StyleSheet.create({
   saveButton: { flex: 1 },
+  untouchable: { pointerEvents: "none" },
 });
