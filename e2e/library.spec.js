@@ -119,6 +119,15 @@ test("a long press starts a selection with that magnet", async ({ page }) => {
   await expect(page.getByRole("heading", { name: "1 selected" })).toBeVisible();
 });
 
+test("the action of No matches is in view on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { magnets: 1 });
+
+  await page.getByRole("searchbox").fill("atlantis");
+
+  await expect(page.getByRole("button", { name: "Show all magnets" })).toBeInViewport({ ratio: 1 });
+});
+
 test("Japanese composition continues past the name's length limit", async ({ page }) => {
   const prefix = "a".repeat(78);
   await openApp(page, { magnets: 1 });

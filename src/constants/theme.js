@@ -80,5 +80,7 @@ export const TEXT_VARIANTS = {
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
 };
 
+/** The largest text scale. iOS offers up to 3.6, at which one word is wider than a button. */
+export const MAX_FONT_SCALE = 2;
 /** The largest text scale in bars and other controls whose height cannot grow. */
 export const COMPACT_FONT_SCALE = 1.3;

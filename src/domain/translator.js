@@ -1,6 +1,7 @@
 import { I18n } from "i18n-js";
 import memoize from "lodash/memoize";
 import once from "lodash/once";
+import upperFirst from "lodash/upperFirst";
 import { LOCALES } from "@/constants/locales";
 
 // Creating an Intl formatter is slow on Hermes, so each is created once, when first used.
@@ -18,6 +19,7 @@ function createCalendarFormatter(language, options) {
 function createTranslator(language) {
   const i18n = new I18n(LOCALES, { locale: language, enableFallback: true });
   const t = (key, values) => i18n.t(key, values);
+  const formatMonth = createCalendarFormatter(language, { month: "long" });
   return {
     language,
     t,
@@ -25,7 +27,8 @@ function createTranslator(language) {
       t(`errors.${error.code}`, { defaultValue }),
     formatLongDate: createCalendarFormatter(language, { month: "long", day: "numeric" }),
     formatShortDate: createCalendarFormatter(language, { month: "short", day: "numeric" }),
-    formatMonth: createCalendarFormatter(language, { month: "long" }),
+    // A month stands alone as a heading, and Spanish writes its name in lower case.
+    formatMonth: (calendarDate) => upperFirst(formatMonth(calendarDate)),
     formatTime: createDateFormatter(language, { hour: "numeric", minute: "2-digit" }),
   };
 }

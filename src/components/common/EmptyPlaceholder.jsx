@@ -6,6 +6,7 @@ import { SPACING } from "@/constants/theme";
 import { AppText } from "./AppText";
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.28;
+const MIN_ILLUSTRATION_HEIGHT = 72;
 
 /** An empty or error state. `illustration` names one of ILLUSTRATIONS; `children` are actions. */
 export function EmptyPlaceholder({ illustration, title, message, children }) {
@@ -17,7 +18,7 @@ export function EmptyPlaceholder({ illustration, title, message, children }) {
         accessibilityLabel=""
         source={ILLUSTRATIONS[illustration]}
         contentFit="contain"
-        style={{ width: illustrationSize, height: illustrationSize }}
+        style={[styles.illustration, { width: illustrationSize, maxHeight: illustrationSize }]}
       />
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
@@ -39,6 +40,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: SPACING.lg,
   },
+  // It takes only the free height, so the actions stay in view on a small screen or over a keyboard.
+  illustration: { flexGrow: 1, height: MIN_ILLUSTRATION_HEIGHT },
   title: { marginTop: SPACING.sm },
   actions: { gap: SPACING.sm, minWidth: 208, maxWidth: "100%", marginTop: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback, useEffect, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { ADD_BUTTON_CLEARANCE } from "@/components/button/AddButton";
 import { BackupNotice } from "@/components/sync/BackupNotice";
 import { SPACING } from "@/constants/theme";
@@ -43,8 +43,15 @@ export const MagnetGrid = memo(function MagnetGrid({ groups, criteria, selection
   }, [criteria]);
 
   const handlePress = useCallback(
-    (magnetId) =>
-      isSelecting ? toggleMagnets([magnetId]) : navigation.navigate("MagnetDetail", { magnetId }),
+    (magnetId) => {
+      // The search keyboard would cover the selection's toolbar or the next screen.
+      Keyboard.dismiss();
+      if (isSelecting) {
+        toggleMagnets([magnetId]);
+      } else {
+        navigation.navigate("MagnetDetail", { magnetId });
+      }
+    },
     [isSelecting, toggleMagnets, navigation],
   );
   const handleLongPress = useCallback(
