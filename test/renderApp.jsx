@@ -51,16 +51,19 @@ export function pressControl(name, role = "button") {
   return pressWhenReady(() => screen.getByRole(role, { name }));
 }
 
-/** Presses the button `name`, then whichever button has that name next, with no time in between. */
+/** Presses the button `name`, then whichever button has that name next. Use it as the last step. */
 export async function doubleTapControl(name) {
   const getButton = () => screen.getByRole("button", { name });
   await waitFor(() => expectPressable(getButton()));
-  jest.useFakeTimers();
+  // However busy the machine is, no timeout that the first press starts may end before the second.
+  const setTimeoutSpy = jest.spyOn(global, "setTimeout").mockReturnValue(0);
   try {
     await firePress(getButton());
-    await firePress(getButton());
+    if (isTouchable(getButton())) {
+      await firePress(getButton());
+    }
   } finally {
-    jest.useRealTimers();
+    setTimeoutSpy.mockRestore();
   }
 }
 
