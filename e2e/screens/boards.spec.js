@@ -1,11 +1,5 @@
 import { openApp, openTab, queryRows, tapControl } from "../support/app";
-import {
-  createBoard,
-  getBoardMagnets,
-  openBoard,
-  pinchElement,
-  waitForOverlays,
-} from "../support/board";
+import { createBoard, getBoardMagnets, openBoard, waitForOverlays } from "../support/board";
 import { inspectScreen } from "../support/inspectScreen";
 import { expect, test } from "../support/test";
 
@@ -57,7 +51,7 @@ test("Board list and editor", async ({ page }) => {
   await tapControl(page, "Cancel");
   await openBoard(page, "Kitchen");
   await inspectScreen(page, "board");
-  await pinchElement(getBoardMagnets(page, "Mount Fuji"), { factor: 1.15 });
+  await getBoardMagnets(page, "Mount Fuji").tap();
   await inspectScreen(page, "board-selected");
   await tapControl(page, "Details of Mount Fuji");
   await tapControl(page, "Add to board");

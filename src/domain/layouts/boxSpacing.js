@@ -1,4 +1,3 @@
-import sortBy from "lodash/sortBy";
 import { clampNumber, getRotatedSize } from "@/domain/board/geometry";
 import { fitSize } from "@/utils/fitSize";
 import { AREA_HEIGHT, AREA_WIDTH } from "./layoutArea";
@@ -7,7 +6,7 @@ import { AREA_HEIGHT, AREA_WIDTH } from "./layoutArea";
 
 /** An oblong magnet gets the area of a square one, until it is this many times as long. */
 const MAX_ELONGATION = 1.4;
-const SEPARATION_PASS_COUNT = 6;
+const SEPARATION_PASS_COUNT = 4;
 /** Boxes that would touch at this multiple of their size can meet while they are separated. */
 const NEIGHBOR_SIZE_RATIO = 1.25;
 
@@ -23,15 +22,18 @@ export function createBox(item, { x, y }, rotation = 0) {
 function listNeighborPairs(boxes, maxSize) {
   const maxDistance =
     maxSize * Math.max(...boxes.map(({ width, height }) => Math.max(width, height)));
-  const sortedBoxes = sortBy(boxes, "y");
+  const sortedBoxes = [...boxes].sort((first, second) => first.y - second.y);
   const pairs = [];
   sortedBoxes.forEach((first, index) => {
+    const minX = first.x - maxDistance;
+    const maxX = first.x + maxDistance;
+    const maxY = first.y + maxDistance;
     for (let secondIndex = index + 1; secondIndex < sortedBoxes.length; secondIndex += 1) {
       const second = sortedBoxes[secondIndex];
-      if (second.y - first.y > maxDistance) {
+      if (second.y > maxY) {
         break;
       }
-      if (Math.abs(second.x - first.x) <= maxDistance && getSharedLimit(first, second) < maxSize) {
+      if (second.x > minX && second.x < maxX && getSharedLimit(first, second) < maxSize) {
         pairs.push({ first, second });
       }
     }
