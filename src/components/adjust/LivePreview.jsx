@@ -31,12 +31,13 @@ function Checkerboard() {
 }
 
 function PreviewError({ message }) {
+  const isCompact = useIsCompactHeight();
   useAnnouncement(message);
 
   return (
-    <View role="alert" style={styles.error}>
-      <AppIcon name="alert-outline" color="error" />
-      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.message}>
+    <View role="alert" style={styles.content}>
+      {!isCompact && <AppIcon name="alert-outline" color="error" />}
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} align="center">
         {message}
       </AppText>
     </View>
@@ -100,7 +101,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   content: { flex: 1, alignItems: "center", justifyContent: "center" },
-  error: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  message: { flex: 1 },
   button: { alignSelf: "center", borderRadius: RADII.pill },
 });
