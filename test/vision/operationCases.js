@@ -40,7 +40,7 @@ function runOperations(cv) {
     scaleValues: [cv.scaleValues(first, 2, -1), [1, 7, 17]],
     getMinimum: [cv.getMinimum(first, second), [1, 2, 3]],
     getMaximum: [cv.getMaximum(first, second), [2, 4, 9]],
-    getSquareRoot: [cv.getSquareRoot(first), [1, 2, 3]],
+    getMagnitude: [cv.getMagnitude(first, second), [2.24, 4.47, 9.49]],
     compareValues: [cv.compareValues(first, ">=", 4), [0, 255, 255]],
     invertMask: [cv.invertMask(mask), [255, 0, 0]],
     getChannelMeans: [cv.getChannelMeans(first, mask), [6.5]],

@@ -36,6 +36,8 @@ export function detectOutlines(cv, image, { region, checkpoint }) {
   return cv.runInAsyncScope(async () => {
     const searchImage = region ? cv.cropMatrix(image, region) : image;
     const evidence = await gatherEvidence(cv, searchImage, checkpoint);
+    if (!evidence) return [];
+
     const coarseRegions = await findRegions(cv, evidence, checkpoint);
     await checkpoint();
     const photo = createPhotoReader(cv, searchImage, evidence);

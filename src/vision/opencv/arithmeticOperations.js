@@ -38,8 +38,9 @@ export function getMaximum(context, first, second) {
   return context.computeMatrix("max", [first, second]);
 }
 
-export function getSquareRoot(context, source) {
-  return context.computeMatrix("sqrt", [source]);
+/** The Euclidean length of each pair of "float32" values. */
+export function getMagnitude(context, first, second) {
+  return context.computeMatrix("magnitude", [first, second]);
 }
 
 /** Returns a mask: 255 where the comparison holds, 0 elsewhere. `operand` is a matrix or number. */

@@ -1,5 +1,6 @@
+import map from "lodash/map";
 import { getMedian } from "../statistics";
-import { getSquaredNorm } from "./logColor";
+import { getNorm, projectColors } from "./logColor";
 import { sampleColors, scaleSize } from "./sampling";
 import { getWhitening, trimOutliers } from "./whitening";
 
@@ -41,11 +42,13 @@ function getColorWhitening(samples, levelStep) {
   return [[Math.max(brightnessGain, 1 / MAX_BRIGHTNESS_DEVIATION), 0, 0], ...chromaRows];
 }
 
-/** The squared length of a whitened `gradient`, with and without its slowly varying part. */
-function getEnergies(cv, gradient) {
-  const shading = cv.applyBoxBlur(gradient, SHADING_WINDOW_PIXELS);
-  const sharp = cv.addWeighted(gradient, SHARP_EDGE_GAIN, shading, -SHARP_EDGE_GAIN);
-  return { total: getSquaredNorm(cv, gradient), sharp: getSquaredNorm(cv, sharp) };
+/** The length of a `gradient` after `colorWhitening`, with and without its slowly varying part. */
+function getGradientLengths(cv, gradient, colorWhitening) {
+  const components = projectColors(cv, gradient, colorWhitening);
+  const sharpComponents = components.map((component) =>
+    cv.subtractMatrices(component, cv.applyBoxBlur(component, SHADING_WINDOW_PIXELS)),
+  );
+  return { total: getNorm(cv, components), sharp: getNorm(cv, sharpComponents) };
 }
 
 /**
@@ -59,22 +62,19 @@ export function getEdgeEvidence(cv, { logImage, frameMask, levelStep }, checkpoi
     const ySamples = sampleColors(cv, yGradient, frameMask);
     const colorWhitening = getColorWhitening([...xSamples, ...ySamples], levelStep);
 
-    const energies = [];
+    const lengths = [];
     for (const [xWeight, yWeight] of getGrainWhitening(xSamples, ySamples)) {
       await checkpoint();
       const measureDirection = () => {
         const gradient = cv.addWeighted(xGradient, xWeight, yGradient, yWeight);
-        return getEnergies(cv, cv.transformChannels(gradient, colorWhitening));
+        return getGradientLengths(cv, gradient, colorWhitening);
       };
-      energies.push(cv.runInScope(measureDirection));
+      lengths.push(cv.runInScope(measureDirection));
     }
-    const [first, second] = energies;
-    // The sharp energy alone has side lobes next to an edge, where the total is zero.
-    const energy = cv.getMinimum(
-      cv.addMatrices(first.total, second.total),
-      cv.addMatrices(first.sharp, second.sharp),
-    );
-    return { edge: cv.getSquareRoot(energy), colorWhitening };
+    const total = getNorm(cv, map(lengths, "total"));
+    const sharp = cv.scaleValues(getNorm(cv, map(lengths, "sharp")), SHARP_EDGE_GAIN);
+    // The sharp length alone has side lobes next to an edge, where the total is zero.
+    return { edge: cv.getMinimum(total, sharp), colorWhitening };
   });
 }
 

@@ -68,7 +68,7 @@ function selectSurfacePatches(patches) {
   return growGroup(growGroup([mainPatch]));
 }
 
-/** Returns a mask of pixels that are surely the surface, or `frameMask` when there are none. */
+/** Returns a coarse mask of what is surely the surface, or `frameMask` when nothing is. */
 export function findSurface(cv, { logImage, edge, frameMask, levelStep }, checkpoint) {
   return cv.runInAsyncScope(async () => {
     const shrinkMatrix = (matrix) =>
@@ -84,9 +84,8 @@ export function findSurface(cv, { logImage, edge, frameMask, levelStep }, checkp
     const patches = findPatches(cv, image, smoothMask, sampleColors(cv, image, frameMask));
     if (patches.length === 0) return frameMask;
 
-    const surfaceMask = selectSurfacePatches(patches)
+    return selectSurfacePatches(patches)
       .map(({ mask }) => mask)
       .reduce((union, mask) => cv.getMaximum(union, mask));
-    return cv.resizeMatrix(surfaceMask, logImage, "nearest");
   });
 }

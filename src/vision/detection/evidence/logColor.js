@@ -16,8 +16,8 @@ export const OPPONENT_ROWS = [
 
 /**
  * Returns `logTables`, the logarithm of each 8-bit level of R, G and B, and `levelStep`, the size
- * of one level of the surface's darkest channel in log colour. The black offsets follow the colour of the surface,
- * which keeps its chroma constant in shade.
+ * of one level of the surface's darkest channel in log colour. The black offsets follow the colour
+ * of the surface, which keeps its chroma constant in shade.
  */
 export function createColorSpace(surfaceSamples) {
   const levels = [0, 1, 2].map(
@@ -36,9 +36,12 @@ export function convertToLogColor(cv, image, logTables) {
   );
 }
 
-/** Each pixel's sum of squares over its three channels. */
-export function getSquaredNorm(cv, colors) {
-  return cv.runInScope(() =>
-    cv.transformChannels(cv.multiplyMatrices(colors, colors), [[1, 1, 1]]),
-  );
+/** One single-channel matrix for each of `rows`: its dot product with each pixel of `colors`. */
+export function projectColors(cv, colors, rows) {
+  return rows.map((row) => cv.transformChannels(colors, [row]));
+}
+
+/** Each pixel's Euclidean norm over the single-channel `components`. */
+export function getNorm(cv, components) {
+  return components.reduce((norm, component) => cv.getMagnitude(norm, component));
 }

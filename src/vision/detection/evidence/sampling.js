@@ -11,19 +11,17 @@ export function createFrameMask(cv, { width, height }, thicknessRatio) {
   return cv.padMatrix(cv.createFilledMatrix(interior, 0), thickness, { value: 255 });
 }
 
-/** Maps the grid to the centres of equal cells. A resize would skip the right and bottom edges. */
-function getGridMapping({ width, height }) {
-  const stepX = width / SAMPLE_GRID.width;
-  const stepY = height / SAMPLE_GRID.height;
-  return [stepX, 0, (stepX - 1) / 2, 0, stepY, (stepY - 1) / 2, 0, 0, 1];
+/** The values at the centres of a coarse grid. A resize would skip the right and bottom edges. */
+export function sampleGrid(cv, matrix, interpolation) {
+  const stepX = matrix.width / SAMPLE_GRID.width;
+  const stepY = matrix.height / SAMPLE_GRID.height;
+  const gridToMatrix = [stepX, 0, (stepX - 1) / 2, 0, stepY, (stepY - 1) / 2, 0, 0, 1];
+  return cv.warpPerspective(matrix, gridToMatrix, SAMPLE_GRID, { interpolation });
 }
 
 /** Returns the three-channel values of `matrix` on a coarse grid, where `mask` is nonzero. */
 export function sampleColors(cv, matrix, mask) {
-  const readGrid = (source) =>
-    cv.readMatrix(
-      cv.warpPerspective(source, getGridMapping(source), SAMPLE_GRID, { interpolation: "nearest" }),
-    );
+  const readGrid = (source) => cv.readMatrix(sampleGrid(cv, source, "nearest"));
   const values = readGrid(matrix);
   const colors = [];
   readGrid(mask).forEach((isSelected, index) => {
@@ -33,15 +31,15 @@ export function sampleColors(cv, matrix, mask) {
 }
 
 /**
- * Copies a one-channel matrix out of OpenCV. Returns `readValue(ray, offset)`: the value `offset`
- * pixels along the ray's normal, clamped to the frame.
+ * Copies a one-channel `matrix` that covers `box` out of OpenCV. Returns `readValue(ray, offset)`:
+ * the value `offset` pixels along the ray's normal, clamped to the box.
  */
-export function createValueReader(cv, matrix) {
-  const { width, height } = matrix;
+export function createValueReader(cv, matrix, box) {
+  const { x: left, y: top, width, height } = box;
   const values = cv.readMatrix(matrix);
   return ({ point, normal }, offset) => {
-    const x = point.x + offset * normal.x;
-    const y = point.y + offset * normal.y;
+    const x = point.x + offset * normal.x - left;
+    const y = point.y + offset * normal.y - top;
     const column = x < 0 ? 0 : x >= width ? width - 1 : x | 0;
     const row = y < 0 ? 0 : y >= height ? height - 1 : y | 0;
     return values[row * width + column];

@@ -6,6 +6,7 @@ import { rotatePoint } from "@/utils/geometry/point";
 import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getSpreadIndexes } from "../ring";
 import { getMedian, getQuantile, getShare } from "../statistics";
+import { getSlope, getTint } from "./createProfileReader";
 
 const PROBE_COUNT = 64;
 const DIRECTION_COUNT = 16;
@@ -44,7 +45,9 @@ function findOutermostPeak(values, minValue) {
 
 /** `faceDepth` is that of the first rise in brightness, and `edgeDepth` that of any first edge. */
 function probeRay(ray, maxDepth, readProfile) {
-  const { edges, slopes, tints } = readProfile(ray, -maxDepth, -1);
+  const profile = readProfile(ray, -maxDepth, -1);
+  const { edges } = profile;
+  const slopes = edges.map((_, index) => getSlope(profile, index));
   const minEdge = Math.max(MIN_EDGE_DEVIATIONS, MIN_EDGE_TO_STRONGEST_RATIO * Math.max(...edges));
   const faceIndex = findOutermostPeak(slopes, MIN_FACE_SLOPE);
   return {
@@ -52,7 +55,7 @@ function probeRay(ray, maxDepth, readProfile) {
     faceDepth: maxDepth - faceIndex,
     edgeDepth: maxDepth - Math.max(faceIndex, findOutermostPeak(edges, minEdge)),
     slope: slopes[faceIndex],
-    tint: tints[faceIndex],
+    tint: getTint(profile, faceIndex),
   };
 }
 

@@ -1,3 +1,4 @@
+import { getSlope } from "./createProfileReader";
 import { findSideWall, getFacingCosine } from "./findSideWall";
 import { createRays, snapRing } from "./snapRing";
 
@@ -23,13 +24,14 @@ function scoreDepths(ray, expectedDepth, maxReach, readProfile) {
   if (expectedDepth < 1) return scores;
 
   const reach = getReach(expectedDepth);
-  const { slopes, edges } = readProfile(ray, -reach, 0);
-  slopes.forEach((slope, index) => {
+  const profile = readProfile(ray, -reach, 0);
+  profile.edges.forEach((edge, index) => {
+    const slope = getSlope(profile, index);
     const depth = reach - index;
     const depthError = Math.abs(depth - expectedDepth) / (expectedDepth + REACH.marginPixels);
     scores[maxReach - depth] =
       (slope > 0 ? slope / (slope + HALF_SCORE_SLOPE) : 0) +
-      (EDGE_WEIGHT * edges[index]) / (edges[index] + HALF_SCORE_EDGE_DEVIATIONS) +
+      (EDGE_WEIGHT * edge) / (edge + HALF_SCORE_EDGE_DEVIATIONS) +
       EXPECTED_DEPTH_WEIGHT * (1 - depthError);
   });
   return scores;

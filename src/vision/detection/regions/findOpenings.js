@@ -76,11 +76,11 @@ function cropEvidence(cv, ring, evidence) {
     width: box.width + 1,
     height: box.height + 1,
   };
-  const color = cv.cropMatrix(evidence.color, bounds);
+  const { color, edge } = evidence.cropMaps(bounds);
   return {
     ...bounds,
     color,
-    edge: cv.cropMatrix(evidence.edge, bounds),
+    edge,
     regionMask: cv.fillPolygons(bounds, [ring.map((point) => subtractPoints(point, box))]),
     surfaceMask: cv.compareValues(color, "<", MAX_PIXEL_COLOR_DEVIATIONS),
   };

@@ -4,27 +4,9 @@ import { findOpenings } from "./findOpenings";
 import { joinHoles } from "./joinHoles";
 import { measureRegion } from "./measureRegion";
 import { isPlausibleMagnet, removeClutter } from "./plausibility";
-import { findRidges, proposeRings } from "./proposeRings";
+import { proposeRegions } from "./proposeRegions";
 import { isPartOf, selectRegions } from "./selectRegions";
 import { splitAtNecks } from "./splitAtNecks";
-
-// No one threshold suits every magnet, so each level proposes regions and the best are selected.
-// Thresholds are in standard deviations of the surface, and radii in working pixels.
-const LEVELS = [
-  // Colour alone ignores shadows and keeps thin parts.
-  { minColor: 4, openingRadius: 1 },
-  // Faint edges alone find white on white.
-  { minEdge: 4, gapRadius: 2, openingRadius: 2 },
-  // Clear edges alone work under glare, in deep shade and on a second surface.
-  { minEdge: 8, gapRadius: 1, openingRadius: 2 },
-  // A wide opening detaches grain, seams and grout lines.
-  { minEdge: 5, minColor: 3, openingRadius: 6 },
-  { minEdge: 7, minColor: 6, openingRadius: 2 },
-  // Strong colour alone works on a patterned surface.
-  { minColor: 9, openingRadius: 4 },
-  // High thresholds separate neighbours.
-  { minEdge: 18, minColor: 14, openingRadius: 1 },
-];
 
 const PRINT_AREA_SHARE = { min: 0.5, max: 0.98 };
 const MIN_ENCLOSURE_SHARE = 0.01;
@@ -41,19 +23,6 @@ function findPrint(region, prints) {
       isPartOf(print, region),
   );
   return maxBy(innerPrints, ({ area, solidity }) => area / solidity);
-}
-
-async function proposeRegions(cv, evidence, checkpoint) {
-  const ridgeMask = findRidges(cv, evidence.edge);
-  const proposals = [];
-  for (const level of LEVELS) {
-    await checkpoint();
-    for (const ring of proposeRings(cv, { ...evidence, ridgeMask }, level)) {
-      await checkpoint();
-      proposals.push({ ...measureRegion(ring, evidence), level });
-    }
-  }
-  return proposals.filter((region) => isPlausibleMagnet(region, evidence));
 }
 
 /** Returns the magnets in `region`, each with its `holes`. */

@@ -36,9 +36,13 @@ function isPlausibleOnFrame(region, size) {
   );
 }
 
+export function hasMagnetSize({ area }, { width, height }) {
+  return area > MIN_AREA_RATIO * width * height;
+}
+
 export function isPlausibleMagnet(region, size) {
   return (
-    region.area > MIN_AREA_RATIO * size.width * size.height &&
+    hasMagnetSize(region, size) &&
     meetsMinimums(region, ANY_MAGNET) &&
     (meetsMinimums(region, DETAILED_MAGNET) || meetsMinimums(region, PLAIN_MAGNET)) &&
     (region.frameShare === 0 || isPlausibleOnFrame(region, size))

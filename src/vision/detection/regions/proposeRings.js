@@ -39,12 +39,12 @@ function getEnclosedMask(cv, { edge, ridgeMask, colorMask }, { minEdge, gapRadiu
 }
 
 /** Turns a contour of OpenCV, found in a crop at `origin`, into a ring of pixel centres. */
-export function convertContourToRing(contour, origin = { x: 0, y: 0 }) {
+export function convertContourToRing(contour, origin) {
   return contour.map(({ x, y }) => ({ x: origin.x + x + 0.5, y: origin.y + y + 0.5 })).reverse();
 }
 
-/** The rings around the regions that one `level` of thresholds finds in `evidence`. */
-export function proposeRings(cv, { edge, color, ridgeMask }, level) {
+/** The rings around the regions that one `level` of thresholds finds in the maps of `box`. */
+export function proposeRings(cv, { box, edge, color, ridgeMask }, level) {
   const { minEdge, minColor, openingRadius } = level;
   return cv.runInScope(() => {
     const colorMask = minColor && cv.compareValues(color, ">", minColor);
@@ -54,6 +54,6 @@ export function proposeRings(cv, { edge, color, ridgeMask }, level) {
     return cv
       .findContours(openMask(cv, mask, openingRadius))
       .filter((contour) => contour.length >= MIN_CONTOUR_POINT_COUNT)
-      .map((contour) => convertContourToRing(contour));
+      .map((contour) => convertContourToRing(contour, box));
   });
 }

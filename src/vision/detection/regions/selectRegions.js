@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import { getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
+import { getOverlapShare } from "../box";
 import { getSpreadIndexes } from "../ring";
 import { getShare } from "../statistics";
 import { isCluster } from "./isCluster";
@@ -20,24 +21,21 @@ const PROBE_COUNT = 7;
 const PROBE_DEPTH_RATIO = 0.3;
 const MIN_PROBE_SHARE = 0.4;
 
-function getWeight({ area, support, perimeter, lowContrast, solidity, frameShare, level }) {
-  const netArea = level.minEdge ? area - EDGE_BAND_PIXELS * perimeter : area;
+/** The area of a region, made comparable between levels. */
+export function getNetArea({ area, perimeter, level }) {
+  return level.minEdge ? area - EDGE_BAND_PIXELS * perimeter : area;
+}
+
+function getWeight(region) {
+  const { support, lowContrast, solidity, frameShare } = region;
   const quality = support ** SUPPORT_EXPONENT * lowContrast ** CONTRAST_EXPONENT;
   const prior =
     (solidity > CONVEX_SOLIDITY ? CONVEX_WEIGHT : 1) * (frameShare > 0 ? ON_FRAME_WEIGHT : 1);
-  return netArea * quality * prior;
-}
-
-function getOverlapArea(first, second) {
-  const width =
-    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const height =
-    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return width > 0 && height > 0 ? width * height : 0;
+  return getNetArea(region) * quality * prior;
 }
 
 export function isPartOf(part, { bounds, polygon }) {
-  const overlapShare = getOverlapArea(part.bounds, bounds) / (bounds.width * bounds.height);
+  const overlapShare = getOverlapShare(bounds, part.bounds);
   if (overlapShare === 0) return false;
   if (overlapShare > SAME_BOUNDS_OVERLAP_SHARE) return true;
   const center = getMeanPoint(part.polygon);
