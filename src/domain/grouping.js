@@ -70,7 +70,8 @@ export function createLibraryIndexer(language) {
   return function indexMagnets(magnetsById) {
     const changes = {
       removedMagnets: subtractMagnets(indexedMagnetsById, magnetsById),
-      addedMagnets: subtractMagnets(magnetsById, indexedMagnetsById),
+      // Sorting them here leaves little for each grouping to sort at start-up.
+      addedMagnets: sortLatestFirst(subtractMagnets(magnetsById, indexedMagnetsById), "createdAt"),
     };
     indexedMagnetsById = magnetsById;
     index = mapValues(GROUPING_RULES, (rule, grouping) =>
