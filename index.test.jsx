@@ -15,10 +15,6 @@ import { createAccount, createLinkedDevice } from "./test/sync/devices";
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("expo-file-system/legacy", () => {
-  const { Directory } = jest.requireActual("expo-file-system");
-  return { readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name) };
-});
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
   addNetworkStateListener: () => ({ remove() {} }),

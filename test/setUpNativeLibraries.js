@@ -9,6 +9,14 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
 jest.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }));
+// jest-expo keeps files in memory only for the current API, so the legacy calls are routed to it.
+jest.mock("expo-file-system/legacy", () => {
+  const { Directory, File } = jest.requireActual("expo-file-system");
+  return {
+    readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name),
+    deleteAsync: async (uri) => new File(uri).exists && new File(uri).delete(),
+  };
+});
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

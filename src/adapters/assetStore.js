@@ -1,21 +1,21 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { readDirectoryAsync } from "expo-file-system/legacy";
+import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
 import { v4 as createUuid } from "uuid";
 import { AppError } from "@/domain/AppError";
 
 // Native writers report a full disk in different and localized words, so free space decides.
 const FULL_DISK_THRESHOLD_BYTES = 20 * 1024 * 1024;
 
-function deleteIfPresent(file) {
-  if (file.exists) {
-    file.delete();
-  }
+// `file.delete()` would block the JavaScript thread while thousands of magnets are deleted.
+function deleteIfPresent(uri) {
+  return deleteAsync(uri, { idempotent: true });
 }
 
 /** Image files by name. Records hold no absolute path, because iOS moves the container on update. */
 export function createAssetStore() {
   const directory = new Directory(Paths.document, "assets");
   const directoryUri = directory.uri;
+  const getUri = (name) => `${directoryUri}${name}`;
   const getFile = (name) => new File(directory, name);
 
   /** Lets `writeFile(temporaryUri)` write a temporary file, so that no reader sees a partial one. */
@@ -27,7 +27,7 @@ export function createAssetStore() {
       await temporaryFile.move(getFile(name), { overwrite: true });
     } catch (error) {
       const availableBytes = Paths.availableDiskSpace;
-      deleteIfPresent(temporaryFile);
+      await deleteIfPresent(temporaryFile.uri);
       if (availableBytes < FULL_DISK_THRESHOLD_BYTES) {
         const message = `Cannot write ${name} with ${availableBytes} bytes available`;
         throw new AppError("storageFull", message, { cause: error });
@@ -37,7 +37,7 @@ export function createAssetStore() {
   }
 
   return {
-    getUri: (name) => `${directoryUri}${name}`,
+    getUri,
     // `directory.list()` would block the JavaScript thread to create a native object for each file.
     listNames: async () => (directory.exists ? readDirectoryAsync(directoryUri) : []),
     hasFile: async (name) => getFile(name).exists,
@@ -45,6 +45,6 @@ export function createAssetStore() {
     readBase64: (name) => getFile(name).base64(),
     writeBytes: (name, bytes) => writeWith(name, (uri) => new File(uri).write(bytes)),
     writeWith,
-    removeFile: async (name) => deleteIfPresent(getFile(name)),
+    removeFile: (name) => deleteIfPresent(getUri(name)),
   };
 }
