@@ -8,5 +8,4 @@ export const LANGUAGE_NAMES = {
   es: "Español",
 };
 
-/** Languages whose script the app's font lacks. */
-export const SYSTEM_FONT_LANGUAGES = ["zh-Hans", "zh-Hant", "ja", "ko"];
+export const CJK_LANGUAGES = ["zh-Hans", "zh-Hant", "ja", "ko"];

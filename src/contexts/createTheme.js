@@ -1,10 +1,11 @@
 import mapValues from "lodash/mapValues";
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
-import { SYSTEM_FONT_LANGUAGES } from "@/constants/languages";
+import { CJK_LANGUAGES } from "@/constants/languages";
 import { FONT_FAMILIES, RADII, SCHEME_COLORS, TEXT_VARIANTS } from "@/constants/theme";
 
+// The app's font has no Chinese, Japanese or Korean glyphs.
 function getFont(fontWeight, language) {
-  return SYSTEM_FONT_LANGUAGES.includes(language)
+  return CJK_LANGUAGES.includes(language)
     ? { fontFamily: "System", fontWeight }
     : { fontFamily: FONT_FAMILIES[fontWeight], fontWeight: "normal" };
 }

@@ -2,6 +2,7 @@ import { I18n } from "i18n-js";
 import memoize from "lodash/memoize";
 import once from "lodash/once";
 import upperFirst from "lodash/upperFirst";
+import { CJK_LANGUAGES } from "@/constants/languages";
 import { LOCALES } from "@/constants/locales";
 
 // Creating an Intl formatter is slow on Hermes, so each is created once, when first used.
@@ -20,13 +21,15 @@ function createTranslator(language) {
   const i18n = new I18n(LOCALES, { locale: language, enableFallback: true });
   const t = (key, values) => i18n.t(key, values);
   const formatMonth = createCalendarFormatter(language, { month: "long" });
+  // A "short" month is as long as a "long" one in these languages.
+  const shortMonth = CJK_LANGUAGES.includes(language) ? "numeric" : "short";
   return {
     language,
     t,
     translateError: (error, defaultValue = t("errors.unknown")) =>
       t(`errors.${error.code}`, { defaultValue }),
     formatLongDate: createCalendarFormatter(language, { month: "long", day: "numeric" }),
-    formatShortDate: createCalendarFormatter(language, { month: "short", day: "numeric" }),
+    formatShortDate: createCalendarFormatter(language, { month: shortMonth, day: "numeric" }),
     // A month stands alone as a heading, and Spanish writes its name in lower case.
     formatMonth: (calendarDate) => upperFirst(formatMonth(calendarDate)),
     formatTime: createDateFormatter(language, { hour: "numeric", minute: "2-digit" }),

@@ -12,3 +12,10 @@ test.each([
 test.each(["$& $1", "%{label}", "{{label}}"])("the user's text %j stays as typed", (label) => {
   expect(getTranslator("en").t("filters.remove", { label })).toBe(`Remove filter: ${label}`);
 });
+
+test.each([
+  ["en", "Oct 11, 2025"],
+  ["ja", "2025/10/11"],
+])("a short date in %s is %s", (language, expectedText) => {
+  expect(getTranslator(language).formatShortDate("2025-10-11")).toBe(expectedText);
+});
