@@ -3,8 +3,16 @@ import mapValues from "lodash/mapValues";
 import { getBoundingBox } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
 
+export function getFrameBox({ width, height }) {
+  return { x: 0, y: 0, width, height };
+}
+
 export function scaleBox(box, factor) {
   return mapValues(box, (value) => value * factor);
+}
+
+export function roundBox(box) {
+  return mapValues(box, Math.round);
 }
 
 export function padBox({ x, y, width, height }, padding) {

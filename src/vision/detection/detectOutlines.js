@@ -1,19 +1,37 @@
+import { getBoundingBox } from "@/utils/geometry/polygon";
+import { getFrameBox, getUnionBox, intersectBoxes, padBox, roundBox } from "./box";
 import { gatherEvidence } from "./evidence/gatherEvidence";
 import { createProfileReader } from "./outline/createProfileReader";
 import { traceMagnet } from "./outline/traceMagnet";
 import { findRegions } from "./regions/findRegions";
 
-/** Reads `image` at full resolution, and converts between its pixels and those of `evidence`. */
-function createPhotoReader(cv, image, evidence) {
-  const scaleX = evidence.width / image.width;
-  const scaleY = evidence.height / image.height;
+// No step of tracing looks farther than this outside a coarse ring.
+const TRACING_REACH_PIXELS = 128;
+
+/** Converts the rings of a coarse region from working pixels to those of the photo. */
+function enlargeRegion({ ring, holes, isConvex, printRing }, scale) {
+  const enlargeRing = (points) => points.map(({ x, y }) => ({ x: x / scale.x, y: y / scale.y }));
   return {
-    scale: Math.min(scaleX, scaleY),
-    readProfile: createProfileReader(cv, image, evidence),
+    ring: enlargeRing(ring),
+    holes: holes.map(enlargeRing),
+    isConvex,
+    printRing: printRing && enlargeRing(printRing),
+  };
+}
+
+/** Reads `image` around `regions` at full resolution, and `evidence` at the working `scale`. */
+function createPhotoReader(cv, { image, regions, evidence, scale }) {
+  const ringBounds = getUnionBox(regions.map(({ ring }) => getBoundingBox(ring)));
+  const box = intersectBoxes(
+    padBox(roundBox(ringBounds), TRACING_REACH_PIXELS),
+    getFrameBox(image),
+  );
+  return {
+    scale: Math.min(scale.x, scale.y),
+    readProfile: createProfileReader(cv, image, box, evidence),
     readColor: evidence.readColor,
-    enlargeRing: (ring) => ring.map(({ x, y }) => ({ x: x / scaleX, y: y / scaleY })),
     shrinkRay: ({ point, normal }) => ({
-      point: { x: point.x * scaleX, y: point.y * scaleY },
+      point: { x: point.x * scale.x, y: point.y * scale.y },
       normal,
     }),
   };
@@ -39,20 +57,21 @@ export function detectOutlines(cv, image, { region, checkpoint }) {
     if (!evidence) return [];
 
     const coarseRegions = await findRegions(cv, evidence, checkpoint);
+    if (coarseRegions.length === 0) return [];
+
     await checkpoint();
-    const photo = createPhotoReader(cv, searchImage, evidence);
+    const scale = {
+      x: evidence.width / searchImage.width,
+      y: evidence.height / searchImage.height,
+    };
+    const regions = coarseRegions.map((coarseRegion) => enlargeRegion(coarseRegion, scale));
+    const photo = createPhotoReader(cv, { image: searchImage, regions, evidence, scale });
     const positionRing = (ring) => moveToPhoto(ring, region ?? image);
 
     const detections = [];
-    for (const { ring, holes, isConvex, printRing } of coarseRegions) {
+    for (const magnetRegion of regions) {
       await checkpoint();
-      const enlarged = {
-        ring: photo.enlargeRing(ring),
-        holes: holes.map(photo.enlargeRing),
-        isConvex,
-        printRing: printRing && photo.enlargeRing(printRing),
-      };
-      const magnet = await traceMagnet(enlarged, photo, checkpoint);
+      const magnet = await traceMagnet(magnetRegion, photo, checkpoint);
       detections.push({
         outline: positionRing(magnet.outline),
         holes: magnet.holes.map(positionRing),

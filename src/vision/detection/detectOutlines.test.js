@@ -97,6 +97,15 @@ describe("on a surface without noise", () => {
     expect(holes).toEqual([]);
   });
 
+  test("a magnet in the surface's colour reaches to the hairline around it", async () => {
+    const detections = await detectDrawing(`
+      <rect x="340" y="280" width="600" height="400" fill="#ddd" stroke="#ccc" stroke-width="2"/>
+      <circle cx="560" cy="460" r="80" fill="#c33"/>`);
+
+    const areaRatios = detections.map(({ outline }) => getPolygonArea(outline) / (600 * 400));
+    expect(areaRatios).toEqual([expect.closeTo(1, 1)]);
+  });
+
   test("a thin part does not divide a magnet", async () => {
     const detections = await detectDrawing(`
       <path d="M640,120L690,240L840,200L720,320L560,320L440,200L590,240Z" fill="#1d8a5b"/>

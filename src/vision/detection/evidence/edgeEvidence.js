@@ -51,19 +51,35 @@ function getGradientLengths(cv, gradient, colorWhitening) {
   return { total: getNorm(cv, components), sharp: getNorm(cv, sharpComponents) };
 }
 
-/**
- * Returns `edge`, each pixel's gradient in standard deviations of the texture in `frameMask`,
- * without the soft gradients of shadows and glare, and that texture's `colorWhitening`.
- */
-export function getEdgeEvidence(cv, { logImage, frameMask, levelStep }, checkpoint) {
-  return cv.runInAsyncScope(async () => {
+/** The gradients of `logImage` in `bounds`, and the whitenings of its texture in `frameMask`. */
+function measureGradients(cv, { logImage, frameMask, levelStep }, bounds) {
+  return cv.runInScope(() => {
     const [xGradient, yGradient] = ["x", "y"].map((axis) => cv.getDerivative(logImage, axis));
     const xSamples = sampleColors(cv, xGradient, frameMask);
     const ySamples = sampleColors(cv, yGradient, frameMask);
-    const colorWhitening = getColorWhitening([...xSamples, ...ySamples], levelStep);
+    return {
+      xGradient: cv.cropMatrix(xGradient, bounds),
+      yGradient: cv.cropMatrix(yGradient, bounds),
+      colorWhitening: getColorWhitening([...xSamples, ...ySamples], levelStep),
+      grainWhitening: getGrainWhitening(xSamples, ySamples),
+    };
+  });
+}
 
+/**
+ * Resolves to `edge`, the gradient of each pixel in `bounds` in standard deviations of the texture
+ * along the frame, without the soft gradients of shadows and glare, and that texture's
+ * `colorWhitening`.
+ */
+export function getEdgeEvidence(cv, workingImage, bounds, checkpoint) {
+  return cv.runInAsyncScope(async () => {
+    const { xGradient, yGradient, colorWhitening, grainWhitening } = measureGradients(
+      cv,
+      workingImage,
+      bounds,
+    );
     const lengths = [];
-    for (const [xWeight, yWeight] of getGrainWhitening(xSamples, ySamples)) {
+    for (const [xWeight, yWeight] of grainWhitening) {
       await checkpoint();
       const measureDirection = () => {
         const gradient = cv.addWeighted(xGradient, xWeight, yGradient, yWeight);
@@ -71,6 +87,7 @@ export function getEdgeEvidence(cv, { logImage, frameMask, levelStep }, checkpoi
       };
       lengths.push(cv.runInScope(measureDirection));
     }
+    await checkpoint();
     const total = getNorm(cv, map(lengths, "total"));
     const sharp = cv.scaleValues(getNorm(cv, map(lengths, "sharp")), SHARP_EDGE_GAIN);
     // The sharp length alone has side lobes next to an edge, where the total is zero.

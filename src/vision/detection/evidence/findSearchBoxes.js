@@ -1,27 +1,33 @@
-import uniqWith from "lodash/uniqWith";
+import clamp from "lodash/clamp";
 import sortBy from "lodash/sortBy";
-import { getOverlapShare, intersectBoxes, padBox, scaleBox } from "../box";
-import { averageCells, CELL_PIXELS } from "./surfaceModel";
+import uniqWith from "lodash/uniqWith";
+import { getFrameBox, getOverlapShare, intersectBoxes, padBox, scaleBox } from "../box";
+import { CELL_PIXELS } from "./workingImage";
 
-// Weaker evidence proposes no region.
-export const FAINT_EDGE_DEVIATIONS = 4;
-export const FAINT_COLOR_DEVIATIONS = 3;
-
-const MIN_EDGE_SHARE_OF_CELL = 0.1;
+// The edge threshold follows the frame: faint lines count on a plain door, but not on marble.
+const EDGE_THRESHOLD = { frameRatio: 3.5, minDeviations: 1.5, maxDeviations: 6 };
+const MIN_COLOR_DEVIATIONS = 3;
 const MIN_CELL_COUNT = 10;
 const MARGIN_CELLS = 1;
 
+function findEdgeMask(cv, edge, frameMask) {
+  const { frameRatio, minDeviations, maxDeviations } = EDGE_THRESHOLD;
+  // A handle or a door's edge in the frame is not texture.
+  const textureMask = cv.getMinimum(frameMask, cv.compareValues(edge, "<", maxDeviations));
+  const [frameMean] = cv.getChannelMeans(edge, textureMask);
+  return cv.compareValues(edge, ">", clamp(frameRatio * frameMean, minDeviations, maxDeviations));
+}
+
 /**
- * Returns a box of whole cells, in working pixels, around each group of cells that has some `edge`
- * or `cellColor` evidence. The rest of the photo is bare surface. No box lies inside another.
+ * Returns a box of whole cells, in working pixels, around each group of cells that has evidence
+ * in `coarseEdge` or `cellColor`. The rest is bare surface. No box lies inside another.
  */
-export function findSearchBoxes(cv, edge, cellColor) {
-  const edgeCoverage = averageCells(cv, cv.compareValues(edge, ">", FAINT_EDGE_DEVIATIONS));
+export function findSearchBoxes(cv, { coarseEdge, frameMask, cellColor }) {
   const cellMask = cv.getMaximum(
-    cv.compareValues(edgeCoverage, ">", 255 * MIN_EDGE_SHARE_OF_CELL),
-    cv.compareValues(cellColor, ">", FAINT_COLOR_DEVIATIONS),
+    cv.resizeMatrix(findEdgeMask(cv, coarseEdge, frameMask), cellColor, "area"),
+    cv.compareValues(cellColor, ">", MIN_COLOR_DEVIATIONS),
   );
-  const frame = { x: 0, y: 0, width: cellMask.width, height: cellMask.height };
+  const frame = getFrameBox(cellMask);
   const boxes = cv
     .labelComponents(cellMask)
     .components.filter(({ area }) => area >= MIN_CELL_COUNT)

@@ -2,13 +2,9 @@ import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import { getShare } from "../statistics";
-import { getEdgeEvidence } from "./edgeEvidence";
-import { sampleColors, scaleSize } from "./sampling";
+import { sampleColors } from "./sampling";
 
-// At this scale fine texture averages out, and a blurred edge becomes sharp.
-const COARSE_SCALE = 1 / 4;
-const MAX_COARSE_EDGE_DEVIATIONS = 4;
-const MAX_FINE_EDGE_DEVIATIONS = 7;
+const MAX_EDGE_DEVIATIONS = 4;
 const EDGE_MARGIN_PIXELS = 2;
 const MAX_PATCH_COUNT = 20;
 const MIN_PATCH_AREA_RATIO = 0.002;
@@ -68,20 +64,12 @@ function selectSurfacePatches(patches) {
   return growGroup(growGroup([mainPatch]));
 }
 
-/** Returns a coarse mask of what is surely the surface, or `frameMask` when nothing is. */
-export function findSurface(cv, { logImage, edge, frameMask, levelStep }, checkpoint) {
-  return cv.runInAsyncScope(async () => {
-    const shrinkMatrix = (matrix) =>
-      cv.resizeMatrix(matrix, scaleSize(matrix, COARSE_SCALE), "area");
-    const image = shrinkMatrix(logImage);
-    const coarseInput = { logImage: image, frameMask: shrinkMatrix(frameMask), levelStep };
-    const coarse = await getEdgeEvidence(cv, coarseInput, checkpoint);
-    const edgeMask = cv.getMaximum(
-      cv.compareValues(coarse.edge, ">", MAX_COARSE_EDGE_DEVIATIONS),
-      cv.compareValues(shrinkMatrix(edge), ">", MAX_FINE_EDGE_DEVIATIONS),
-    );
+/** Returns a mask of pixels that are surely the surface, or `frameMask` when there are none. */
+export function findSurface(cv, { logImage, frameMask }, edge) {
+  return cv.runInScope(() => {
+    const edgeMask = cv.compareValues(edge, ">", MAX_EDGE_DEVIATIONS);
     const smoothMask = cv.invertMask(cv.applyMorphology(edgeMask, "dilate", EDGE_MARGIN_PIXELS));
-    const patches = findPatches(cv, image, smoothMask, sampleColors(cv, image, frameMask));
+    const patches = findPatches(cv, logImage, smoothMask, sampleColors(cv, logImage, frameMask));
     if (patches.length === 0) return frameMask;
 
     return selectSurfacePatches(patches)

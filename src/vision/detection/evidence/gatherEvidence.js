@@ -1,43 +1,31 @@
-import { getUnionBox, scaleBox } from "../box";
+import { getFrameBox, getUnionBox, scaleBox } from "../box";
 import { getColorEvidence } from "./colorEvidence";
 import { discountLocalTexture, getEdgeEvidence } from "./edgeEvidence";
 import { findSearchBoxes } from "./findSearchBoxes";
 import { findSurface } from "./findSurface";
-import { convertToLogColor, createColorSpace } from "./logColor";
-import { createFrameMask, createValueReader, sampleColors, scaleSize } from "./sampling";
-import { averageCells, CELL_PIXELS, fitSurfaceColors, measureSurfaceTexture } from "./surfaceModel";
+import { createValueReader, scaleSize } from "./sampling";
+import { fitSurfaceColors, measureSurfaceTexture } from "./surfaceModel";
+import { CELL_PIXELS, createCoarseImage, createWorkingImage } from "./workingImage";
 
-const MAX_WORKING_EDGE_PIXELS = 640;
-const MIN_WORKING_EDGE_PIXELS = 32;
-// The band along the frame is the first guess at the surface.
-const FRAME_BAND_RATIO = 0.05;
-
-/** Both edges are multiples of CELL_PIXELS, since OpenCV averages fastest by whole factors. */
-function getWorkingSize({ width, height }) {
-  const scale = Math.min(1, MAX_WORKING_EDGE_PIXELS / Math.max(width, height));
-  const scaleEdge = (length) =>
-    Math.max(CELL_PIXELS * Math.round((scale * length) / CELL_PIXELS), MIN_WORKING_EDGE_PIXELS);
-  return { width: scaleEdge(width), height: scaleEdge(height) };
-}
-
-function shrinkImage(cv, image, size) {
-  return cv.runInScope(() =>
-    cv.resizeMatrix(cv.resizeMatrix(image, scaleSize(size, 2), "nearest"), size, "area"),
-  );
-}
-
-function prepareWorkingImage(cv, image) {
-  return cv.runInScope(() => {
-    const size = getWorkingSize(image);
-    const rgbImage = shrinkImage(cv, image, size);
-    const frameMask = createFrameMask(cv, size, FRAME_BAND_RATIO);
-    const { logTables, levelStep } = createColorSpace(sampleColors(cv, rgbImage, frameMask));
-    return {
-      logImage: convertToLogColor(cv, rgbImage, logTables),
-      frameMask,
-      logTables,
-      levelStep,
-    };
+/** Models the surface and finds the `searchBoxes`, on a coarse copy of `workingImage`. */
+function runCoarsePass(cv, workingImage, checkpoint) {
+  return cv.runInAsyncScope(async () => {
+    const coarseImage = createCoarseImage(cv, workingImage);
+    const frame = getFrameBox(coarseImage.logImage);
+    const { edge } = await getEdgeEvidence(cv, coarseImage, frame, checkpoint);
+    const surfaceMask = findSurface(cv, coarseImage, edge);
+    await checkpoint();
+    const gridSize = scaleSize(workingImage.logImage, 1 / CELL_PIXELS);
+    const cellColors = cv.resizeMatrix(coarseImage.logImage, gridSize, "area");
+    const surfaceColors = fitSurfaceColors(cv, cellColors, surfaceMask);
+    const texture = measureSurfaceTexture(cv, workingImage, surfaceColors, surfaceMask);
+    const { color } = getColorEvidence(cv, cellColors, surfaceColors, texture);
+    const searchBoxes = findSearchBoxes(cv, {
+      coarseEdge: discountLocalTexture(cv, edge),
+      frameMask: coarseImage.frameMask,
+      cellColor: color,
+    });
+    return { surfaceColors, texture, searchBoxes };
   });
 }
 
@@ -62,23 +50,22 @@ function createReaders(cv, { edge, color, darkness }, bounds) {
  * caller's scope.
  */
 export async function gatherEvidence(cv, image, checkpoint) {
-  const workingImage = prepareWorkingImage(cv, image);
+  const workingImage = createWorkingImage(cv, image);
   const { logImage, logTables } = workingImage;
   await checkpoint();
-  const { edge: rawEdge, colorWhitening } = await getEdgeEvidence(cv, workingImage, checkpoint);
-  const edge = discountLocalTexture(cv, rawEdge);
-  await checkpoint();
-  const surfaceMask = await findSurface(cv, { ...workingImage, edge }, checkpoint);
-  await checkpoint();
-  const cellColors = averageCells(cv, logImage);
-  const surfaceColors = fitSurfaceColors(cv, cellColors, surfaceMask);
-  const texture = measureSurfaceTexture(cv, workingImage, surfaceColors, surfaceMask);
-  const cellEvidence = getColorEvidence(cv, cellColors, surfaceColors, texture);
-  const searchBoxes = findSearchBoxes(cv, edge, cellEvidence.color);
+  const { surfaceColors, texture, searchBoxes } = await runCoarsePass(cv, workingImage, checkpoint);
   if (searchBoxes.length === 0) return null;
 
   await checkpoint();
   const bounds = getUnionBox(searchBoxes);
+  const { edge: rawEdge, colorWhitening } = await getEdgeEvidence(
+    cv,
+    workingImage,
+    bounds,
+    checkpoint,
+  );
+  const edge = discountLocalTexture(cv, rawEdge);
+  await checkpoint();
   const { color, darkness } = getColorEvidence(
     cv,
     cv.cropMatrix(logImage, bounds),
@@ -89,7 +76,7 @@ export async function gatherEvidence(cv, image, checkpoint) {
     width: logImage.width,
     height: logImage.height,
     searchBoxes,
-    ...createReaders(cv, { edge: cv.cropMatrix(edge, bounds), color, darkness }, bounds),
+    ...createReaders(cv, { edge, color, darkness }, bounds),
     logTables,
     colorWhitening,
   };

@@ -1,7 +1,6 @@
-import { sampleColors, sampleGrid, scaleSize } from "./sampling";
+import { sampleColors, sampleGrid } from "./sampling";
 import { getWhitening, trimOutliers } from "./whitening";
 
-export const CELL_PIXELS = 8;
 const MIN_CELL_COVERAGE_LEVEL = 200;
 const WINDOW_SIZES_CELLS = [33, 13, 5];
 const COARSER_MODEL_WEIGHT = 0.05;
@@ -9,11 +8,6 @@ const COARSER_MODEL_WEIGHT = 0.05;
 // In log colour.
 const MIN_DEVIATIONS = [0.02, 0.008, 0.008];
 const MAX_BRIGHTNESS_DEVIATION = 0.2;
-
-/** The mean of each square of CELL_PIXELS. */
-export function averageCells(cv, matrix) {
-  return cv.resizeMatrix(matrix, scaleSize(matrix, 1 / CELL_PIXELS), "area");
-}
 
 /** The surface's log colour in each cell, without its texture and continued under the magnets. */
 export function fitSurfaceColors(cv, cellColors, surfaceMask) {

@@ -17,7 +17,8 @@ function getCovariance(vectors, minDeviations) {
   const getEntry = (row, column) => {
     let total = 0;
     for (let index = 0; index < vectors.length; index += 1) {
-      total += vectors[index][row] * vectors[index][column];
+      const vector = vectors[index];
+      total += vector[row] * vector[column];
     }
     return total / Math.max(vectors.length, 1) + (row === column ? minDeviations[row] ** 2 : 0);
   };

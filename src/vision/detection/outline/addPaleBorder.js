@@ -31,24 +31,41 @@ const MAX_NEIGHBOR_SHARE = 0.2;
 const MIN_SILHOUETTE_TO_PRINT_RATIO = 1.03;
 const MIN_BORDER_TO_SILHOUETTE_RATIO = 1.01;
 
-function readRows(rays, readProfile, offsets) {
-  const span = { ...offsets, noiseDeviations: NOISE_DEVIATIONS };
-  return rays.map((ray) => readSharpness(readProfile, ray, span).sharpnesses);
+function readRow(ray, readProfile, { firstOffset, lastOffset }) {
+  const span = { firstOffset, lastOffset, noiseDeviations: NOISE_DEVIATIONS };
+  return readSharpness(readProfile, ray, span).sharpnesses;
+}
+
+function hasCrispEdge(sharpnesses) {
+  return Math.max(...sharpnesses) > MIN_SHARPNESS;
+}
+
+/** The sharpnesses along some of `rays`, or null as soon as too many cross no crisp edge. */
+function readProbeRows(rays, readProfile, offsets) {
+  const indexes = getSpreadIndexes(rays, PROBE_COUNT);
+  const rows = [];
+  let missCount = 0;
+  for (const index of indexes) {
+    const row = readRow(rays[index], readProfile, offsets);
+    if (!hasCrispEdge(row)) missCount += 1;
+    if (missCount > (1 - MIN_SUPPORT) * indexes.length) return null;
+    rows.push(row);
+  }
+  return rows;
 }
 
 /** Returns the range of offsets in which most `rays` cross a crisp edge, or null. */
 function findBorderOffsets(rays, readProfile, maxWidth) {
-  const probes = getSpreadIndexes(rays, PROBE_COUNT).map((index) => rays[index]);
-  const rows = readRows(probes, readProfile, {
-    firstOffset: MIN_WIDTH_PIXELS,
-    lastOffset: maxWidth,
-  });
+  const searchOffsets = { firstOffset: MIN_WIDTH_PIXELS, lastOffset: maxWidth };
+  const rows = readProbeRows(rays, readProfile, searchOffsets);
+  if (!rows) return null;
+
   const totals = unzip(rows).map(sum);
   const peak = totals.indexOf(Math.max(...totals));
   const tolerance = Math.round(1 + WIDTH_TOLERANCE_RATIO * (MIN_WIDTH_PIXELS + peak));
   const first = Math.max(0, peak - tolerance);
   const last = peak + tolerance;
-  const support = getShare(rows, (row) => Math.max(...row.slice(first, last + 1)) > MIN_SHARPNESS);
+  const support = getShare(rows, (row) => hasCrispEdge(row.slice(first, last + 1)));
   const minTotal = MIN_PEAK_TO_MEDIAN_RATIO * getMedian(totals) + MIN_PEAK_SHARPNESS * rows.length;
   if (support < MIN_SUPPORT || totals[peak] < minTotal) return null;
   return { firstOffset: MIN_WIDTH_PIXELS + first, lastOffset: MIN_WIDTH_PIXELS + last };
@@ -69,7 +86,8 @@ function findBorder(innerRing, { readProfile, readColor, shrinkRay, scale }) {
   const endsAtNeighbor = (ray) =>
     readColor(shrinkRay(ray), outerOffset) > MIN_NEIGHBOR_COLOR_DEVIATIONS;
   if (getShare(rays, endsAtNeighbor) > MAX_NEIGHBOR_SHARE) return null;
-  return snapRing(rays, readRows(rays, readProfile, offsets), offsets.firstOffset, STEP_PENALTY);
+  const scoreRows = rays.map((ray) => readRow(ray, readProfile, offsets));
+  return snapRing(rays, scoreRows, offsets.firstOffset, STEP_PENALTY);
 }
 
 function tracePrint(printRing, readProfile) {

@@ -18,12 +18,12 @@ function getRgbWhitening(colorWhitening) {
 
 /**
  * Returns `readProfile(ray, firstOffset, lastOffset)`, which reads each whole offset along a ray in
- * the full-resolution `image`. A profile has:
+ * `box` of the full-resolution `image`. A profile has:
  * - `edges`: the change of colour at each offset, in standard deviations of the surface's texture
  * - `colors`: interleaved log RGB, with one more offset at each end
  */
-export function createProfileReader(cv, image, { logTables, colorWhitening }) {
-  const sampleRay = createRaySampler({ ...image, pixels: cv.readMatrix(image) }, logTables);
+export function createProfileReader(cv, image, box, { logTables, colorWhitening }) {
+  const sampleRay = createRaySampler(cv.readMatrix(cv.cropMatrix(image, box)), box, logTables);
   // The first row is brightness, which weighs the three channels equally.
   const [[brightnessGain], secondRow, thirdRow] = getRgbWhitening(colorWhitening);
 
@@ -44,10 +44,6 @@ export function createProfileReader(cv, image, { logTables, colorWhitening }) {
   };
 }
 
-function getInwardRise(colors, index, channel) {
-  return colors[3 * index + channel] - colors[3 * (index + 2) + channel];
-}
-
 /** The rise of log brightness toward the inside, at `index` of a profile's `edges`. */
 export function getSlope({ colors }, index) {
   const inner = 3 * index;
@@ -58,6 +54,10 @@ export function getSlope({ colors }, index) {
 
 /** The change of log chroma at `index` of a profile's `edges`. */
 export function getTint({ colors }, index) {
-  const [red, green, blue] = [0, 1, 2].map((channel) => getInwardRise(colors, index, channel));
+  const inner = 3 * index;
+  const outer = inner + 6;
+  const [red, green, blue] = [0, 1, 2].map(
+    (channel) => colors[inner + channel] - colors[outer + channel],
+  );
   return Math.abs(red - green) + Math.abs(green - blue);
 }

@@ -1,5 +1,9 @@
-/** Returns `sampleRay(ray, firstOffset, count)`: interleaved log RGB, one pixel apart. */
-export function createRaySampler({ pixels, width, height }, [redLogs, greenLogs, blueLogs]) {
+/**
+ * Returns `sampleRay(ray, firstOffset, count)`: interleaved log RGB, one pixel apart. `pixels` hold
+ * the part of the photo in `box`, to which samples are clamped.
+ */
+export function createRaySampler(pixels, box, [redLogs, greenLogs, blueLogs]) {
+  const { width, height } = box;
   const rowLength = 3 * width;
   const maxX = width - 1.001;
   const maxY = height - 1.001;
@@ -7,8 +11,8 @@ export function createRaySampler({ pixels, width, height }, [redLogs, greenLogs,
   // The channels are unrolled, because this loop dominates detection on an interpreter.
   return ({ point, normal }, firstOffset, count) => {
     const colors = new Array(3 * count);
-    let rayX = point.x + firstOffset * normal.x - 0.5;
-    let rayY = point.y + firstOffset * normal.y - 0.5;
+    let rayX = point.x + firstOffset * normal.x - box.x - 0.5;
+    let rayY = point.y + firstOffset * normal.y - box.y - 0.5;
     for (let start = 0; start < 3 * count; start += 3, rayX += normal.x, rayY += normal.y) {
       const x = rayX < 0 ? 0 : rayX > maxX ? maxX : rayX;
       const y = rayY < 0 ? 0 : rayY > maxY ? maxY : rayY;

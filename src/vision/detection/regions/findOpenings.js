@@ -88,7 +88,11 @@ function cropEvidence(cv, ring, evidence) {
 
 function findOpeningContours(cv, region, crop, evidence) {
   const isConvex = region.solidity > CONVEX.minSolidity;
-  const minArea = region.area * (isConvex ? CONVEX.minAreaShare : MIN_AREA_SHARE);
+  const minAreaShare = isConvex ? CONVEX.minAreaShare : MIN_AREA_SHARE;
+  const surfaceShare = cv.getChannelMeans(crop.surfaceMask, crop.regionMask)[0] / 255;
+  if (surfaceShare < minAreaShare) return [];
+
+  const minArea = minAreaShare * region.area;
   const interior = cv.applyMorphology(crop.regionMask, "erode", OUTLINE_MARGIN_PIXELS, "square");
   return cv
     .findContours(cv.applyMorphology(cv.getMinimum(crop.surfaceMask, interior), "open", 1))

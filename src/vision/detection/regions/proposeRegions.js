@@ -1,4 +1,3 @@
-import { FAINT_COLOR_DEVIATIONS, FAINT_EDGE_DEVIATIONS } from "../evidence/findSearchBoxes";
 import { measureRegion } from "./measureRegion";
 import { hasMagnetSize, isPlausibleMagnet } from "./plausibility";
 import { findRidges, proposeRings } from "./proposeRings";
@@ -10,7 +9,7 @@ import { getNetArea, isPartOf, selectRegions } from "./selectRegions";
 // Colour alone ignores shadows and keeps thin parts.
 const COLOR_LEVEL = { minColor: 4, openingRadius: 1 };
 // Faint edges alone find white on white.
-const FAINT_LEVEL = { minEdge: FAINT_EDGE_DEVIATIONS, gapRadius: 2, openingRadius: 2 };
+const FAINT_LEVEL = { minEdge: 4, gapRadius: 2, openingRadius: 2 };
 // High thresholds separate neighbours.
 const STRICT_LEVEL = { minEdge: 18, minColor: 14, openingRadius: 1 };
 // These run only where the three levels above are not decisive.
@@ -18,7 +17,7 @@ const INTERMEDIATE_LEVELS = [
   // Clear edges alone work under glare, in deep shade and on a second surface.
   { minEdge: 8, gapRadius: 1, openingRadius: 2 },
   // A wide opening detaches grain, seams and grout lines.
-  { minEdge: 5, minColor: FAINT_COLOR_DEVIATIONS, openingRadius: 6 },
+  { minEdge: 5, minColor: 3, openingRadius: 6 },
   { minEdge: 7, minColor: 6, openingRadius: 2 },
   // Strong colour alone works on a patterned surface.
   { minColor: 9, openingRadius: 4 },
@@ -44,10 +43,12 @@ function isSameRegion(first, second) {
 /** Whether COLOR_LEVEL and STRICT_LEVEL found the same regions, and FAINT_LEVEL no better ones. */
 function areDecisive(proposals, evidence) {
   const clearRegions = proposals.filter(({ level }) => level !== FAINT_LEVEL);
-  const isConfirmed = (region) =>
-    clearRegions.filter(
-      (other) => other.support > MIN_AGREED_SUPPORT && isSameRegion(region, other),
-    ).length === 2;
+  const isFoundAt = (level, region) =>
+    clearRegions.some(
+      (other) =>
+        other.level === level && other.support > MIN_AGREED_SUPPORT && isSameRegion(region, other),
+    );
+  const isConfirmed = (region) => isFoundAt(COLOR_LEVEL, region) && isFoundAt(STRICT_LEVEL, region);
   const plausibleRegions = proposals.filter((region) => isPlausibleMagnet(region, evidence));
   return (
     clearRegions.every((region) => region.frameShare === 0 && isConfirmed(region)) &&
