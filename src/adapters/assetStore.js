@@ -13,7 +13,7 @@ function deleteIfPresent(uri) {
 
 /** Image files by name. Records hold no absolute path, because iOS moves the container on update. */
 export function createAssetStore() {
-  const directory = new Directory(Paths.document, "assets");
+  const directory = new Directory(Paths.document, "assets/");
   const directoryUri = directory.uri;
   const getUri = (name) => `${directoryUri}${name}`;
   const getFile = (name) => new File(directory, name);
