@@ -5,28 +5,41 @@ import { getFrameBox, getOverlapShare, intersectBoxes, padBox, scaleBox } from "
 import { CELL_PIXELS } from "./workingImage";
 
 // The edge threshold follows the frame: faint lines count on a plain door, but not on marble.
-const EDGE_THRESHOLD = { frameRatio: 3.5, minDeviations: 1.5, maxDeviations: 6 };
+const EDGE_THRESHOLD = { frameRatio: 3.5, minDeviations: 1.5, maxDeviations: 4 };
+const STRONG_EDGE_DEVIATIONS = 12;
 const MIN_COLOR_DEVIATIONS = 3;
 const MIN_CELL_COUNT = 10;
 const MARGIN_CELLS = 1;
 
-function findEdgeMask(cv, edge, frameMask) {
+function getEdgeThreshold(cv, edge, frameMask) {
   const { frameRatio, minDeviations, maxDeviations } = EDGE_THRESHOLD;
   // A handle or a door's edge in the frame is not texture.
   const textureMask = cv.getMinimum(frameMask, cv.compareValues(edge, "<", maxDeviations));
   const [frameMean] = cv.getChannelMeans(edge, textureMask);
-  return cv.compareValues(edge, ">", clamp(frameRatio * frameMean, minDeviations, maxDeviations));
+  return clamp(frameRatio * frameMean, minDeviations, maxDeviations);
+}
+
+/** A faint line counts only where it encloses something, which grain and veins rarely do. */
+function findCellMask(cv, { coarseEdge, frameMask, cellColor }) {
+  const findEdgeCells = (threshold) => {
+    const edgeMask = cv.compareValues(coarseEdge, ">", threshold);
+    return cv.compareValues(cv.resizeMatrix(edgeMask, cellColor, "area"), ">", 0);
+  };
+  const strongMask = cv.getMaximum(
+    findEdgeCells(STRONG_EDGE_DEVIATIONS),
+    cv.compareValues(cellColor, ">", MIN_COLOR_DEVIATIONS),
+  );
+  const faintMask = findEdgeCells(getEdgeThreshold(cv, coarseEdge, frameMask));
+  const enclosedMask = cv.fillHoles(cv.getMaximum(faintMask, strongMask));
+  return cv.getMaximum(cv.applyMorphology(enclosedMask, "open", 1, "square"), strongMask);
 }
 
 /**
  * Returns a box of whole cells, in working pixels, around each group of cells that has evidence
- * in `coarseEdge` or `cellColor`. The rest is bare surface. No box lies inside another.
+ * of a magnet. The rest is bare surface. No box lies inside another.
  */
-export function findSearchBoxes(cv, { coarseEdge, frameMask, cellColor }) {
-  const cellMask = cv.getMaximum(
-    cv.resizeMatrix(findEdgeMask(cv, coarseEdge, frameMask), cellColor, "area"),
-    cv.compareValues(cellColor, ">", MIN_COLOR_DEVIATIONS),
-  );
+export function findSearchBoxes(cv, coarseEvidence) {
+  const cellMask = findCellMask(cv, coarseEvidence);
   const frame = getFrameBox(cellMask);
   const boxes = cv
     .labelComponents(cellMask)
