@@ -11,3 +11,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone positions glyphs at fractions of a pixel. Rounding them narrows the gaps between words. */
+body * {
+  text-rendering: geometricPrecision;
+}

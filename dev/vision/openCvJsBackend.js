@@ -58,7 +58,7 @@ function createBackend(openCv) {
 
 /** Resolves to the backend once the WebAssembly of `openCv`, the OpenCV.js module, is compiled. */
 export function loadOpenCvJsBackend(openCv) {
-  // The module is a thenable that resolves to itself, so awaiting it would never end.
+  // Awaiting the module would never end: its `then` passes the module back.
   return new Promise((resolve) => {
     openCv.then(() => resolve(createBackend(openCv)));
   });

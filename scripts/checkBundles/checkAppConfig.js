@@ -10,7 +10,7 @@ const ANDROID_PERMISSIONS = [
   "android.permission.CAMERA",
   "android.permission.INTERNET",
   "android.permission.VIBRATE",
-  "android.permission.WRITE_EXTERNAL_STORAGE", // The camera needs it on Android 7 to 9.
+  "android.permission.WRITE_EXTERNAL_STORAGE", // For the camera before Android 10.
 ];
 
 const IOS_USAGE_DESCRIPTIONS = [
