@@ -27,11 +27,11 @@ async function readAsset(page, name) {
   return sharp(Buffer.from(byteList.split(",")));
 }
 
-/** Returns the shares of the cutout's pixels that are fully transparent and fully opaque. */
+/** Returns the fractions of the cutout's pixels that are fully transparent and fully opaque. */
 async function measureAlpha(page, cutoutPath) {
   const alpha = await (await readAsset(page, cutoutPath)).extractChannel("alpha").raw().toBuffer();
-  const getShare = (level) => alpha.filter((value) => value === level).length / alpha.length;
-  return { transparentShare: getShare(0), opaqueShare: getShare(255) };
+  const getFraction = (level) => alpha.filter((value) => value === level).length / alpha.length;
+  return { transparentFraction: getFraction(0), opaqueFraction: getFraction(255) };
 }
 
 function chooseJpeg(page, buffer) {
@@ -61,11 +61,11 @@ test("Acceptance check 2: Capture and save", async ({ page }) => {
   const magnets = await queryRows(page, "SELECT * FROM magnets ORDER BY createdAt DESC");
   expect(magnets).toHaveLength(2);
   const roundedRectangle = await measureAlpha(page, magnets[0].cutoutPath);
-  expect(roundedRectangle.transparentShare).toBeGreaterThan(0);
-  expect(roundedRectangle.opaqueShare).toBeGreaterThan(0.9);
+  expect(roundedRectangle.transparentFraction).toBeGreaterThan(0);
+  expect(roundedRectangle.opaqueFraction).toBeGreaterThan(0.9);
   const lemons = await measureAlpha(page, magnets[1].cutoutPath);
-  expect(lemons.transparentShare).toBeGreaterThan(0.2);
-  expect(lemons.opaqueShare).toBeGreaterThan(0.5);
+  expect(lemons.transparentFraction).toBeGreaterThan(0.2);
+  expect(lemons.opaqueFraction).toBeGreaterThan(0.5);
 });
 
 test("Acceptance check 3: Manual area", async ({ page }) => {

@@ -7,7 +7,7 @@ import { createNodeImageProcessor } from "../nodeImageProcessor";
 import { loadNodeOpenCv } from "../nodeOpenCv";
 import { createScene } from "../scenes/createScene";
 import { createDirectoryAssetStore } from "../vision/directoryAssetStore";
-import { findMarker, getOpaqueShare, getPixel, inspectImage } from "../vision/inspectImage";
+import { findMarker, getOpaqueFraction, getPixel, inspectImage } from "../vision/inspectImage";
 import { scoreCandidates } from "../vision/scoreCandidates";
 import { loadNativeScript } from "./loadNativeScript";
 
@@ -82,7 +82,7 @@ export async function createPipelineTests(directory) {
 
     async "renderCutout writes the mask as alpha"() {
       callNative("renderCutout", photo, disc, "disc.png", { maxLongEdge: 160 });
-      assertBelow(Math.abs(getOpaqueShare(await readPng("disc.png")) - Math.PI / 4), 0.03);
+      assertBelow(Math.abs(getOpaqueFraction(await readPng("disc.png")) - Math.PI / 4), 0.03);
     },
 
     async "renderDerivatives writes a thumbnail with the cutout's colours and alpha"() {

@@ -26,7 +26,7 @@ const DEFAULT_OPTIONS = {
   tiltDegrees: 0,
   /** The direction of the axis that the surface is tilted about; 0 is horizontal. */
   tiltAxisDegrees: 0,
-  /** The share of the frame that the magnets may span. Above 1 the frame cuts them. */
+  /** The fraction of the frame that the magnets may span. Above 1 the frame cuts them. */
   fillRatio: 0.7,
   /** Any of "tableEdge", "doorEdge" and "handle". */
   clutter: [],

@@ -8,7 +8,7 @@ import {
 import { getDistance } from "@/utils/geometry/point";
 
 const MAX_POINT_COUNT = 36;
-const MIN_CHORD_SHARE_OF_DIAMETER = 0.3;
+const MIN_CHORD_FRACTION_OF_DIAMETER = 0.3;
 
 function getChordLengths(points) {
   const step = Math.ceil(points.length / MAX_POINT_COUNT);
@@ -28,7 +28,7 @@ export function getDistortion(magnet, { corners, aspectRatio }) {
     createScaling(aspectRatio, 1),
   );
   const trueLengths = getChordLengths(magnet.frontalRings[0]);
-  const minLength = MIN_CHORD_SHARE_OF_DIAMETER * Math.max(...trueLengths);
+  const minLength = MIN_CHORD_FRACTION_OF_DIAMETER * Math.max(...trueLengths);
   const magnifications = getChordLengths(transformPoints(photoToRectangle, magnet.outline))
     .map((length, index) => length / trueLengths[index])
     .filter((_, index) => trueLengths[index] > minLength);

@@ -19,7 +19,7 @@ export function getPixel({ width, height, pixels }, x, y) {
   return pixels[Math.round(y * (height - 1)) * width + Math.round(x * (width - 1))];
 }
 
-export function getOpaqueShare({ pixels }) {
+export function getOpaqueFraction({ pixels }) {
   return pixels.filter(({ alpha }) => alpha > 127).length / pixels.length;
 }
 

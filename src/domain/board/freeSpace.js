@@ -11,7 +11,7 @@ const SAMPLE_ROW_COUNT = 49;
 const MAX_INITIAL_SCALE = 1.5;
 /** The number of magnets that a board holds at scale 1 with space left between them. */
 const UNIT_SCALE_CAPACITY = 10;
-/** A magnet shrinks to this share of its preferred scale before it overlaps another. */
+/** A magnet shrinks to this fraction of its preferred scale before it overlaps another. */
 const MIN_SHRINK_RATIO = 0.3;
 const GAP_FILL_RATIO = 0.94;
 

@@ -1,7 +1,7 @@
 import { getMagnetBounds } from "./geometry";
 
 /** A move that covers at most this much more of an already covered magnet keeps its layer. */
-const MAX_COVERED_SHARE_GAIN = 0.25;
+const MAX_COVERED_FRACTION_GAIN = 0.25;
 
 /** Sorts from back to front. Sync can produce equal `z` values, which the id then orders. */
 export function compareStackOrder(first, second) {
@@ -22,7 +22,7 @@ function getOverlapLength(center, length, otherCenter, otherLength) {
   return Math.max(0, Math.min(overlap, length, otherLength));
 }
 
-function getCoveredShare(bounds, cover) {
+function getCoveredFraction(bounds, cover) {
   const width = getOverlapLength(bounds.x, bounds.width, cover.x, cover.width);
   const height = getOverlapLength(bounds.y, bounds.height, cover.y, cover.height);
   return (width * height) / (bounds.width * bounds.height);
@@ -34,9 +34,9 @@ export function getDropZ(entries, { magnet, transform }, pose) {
   const endBounds = getMagnetBounds(magnet.aspectRatio, { ...transform, ...pose });
   const isDroppedOn = (other) => {
     const cover = getMagnetBounds(other.magnet.aspectRatio, other.transform);
-    const startShare = getCoveredShare(startBounds, cover);
-    const maxShare = startShare > 0 ? startShare + MAX_COVERED_SHARE_GAIN : 0;
-    return getCoveredShare(endBounds, cover) > maxShare;
+    const startFraction = getCoveredFraction(startBounds, cover);
+    const maxFraction = startFraction > 0 ? startFraction + MAX_COVERED_FRACTION_GAIN : 0;
+    return getCoveredFraction(endBounds, cover) > maxFraction;
   };
   const entriesInFront = entries.filter(
     (other) => compareStackOrder(transform, other.transform) < 0,

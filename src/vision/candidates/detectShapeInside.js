@@ -1,6 +1,6 @@
 import clamp from "lodash/clamp";
 import maxBy from "lodash/maxBy";
-import { MIN_OPAQUE_SHARE } from "@/constants/vision";
+import { MIN_OPAQUE_FRACTION } from "@/constants/vision";
 import { clipPolygon } from "@/utils/geometry/clipPolygon";
 import { getMeanPoint } from "@/utils/geometry/point";
 import { getBoundingBox, getPolygonArea, isPointInPolygon } from "@/utils/geometry/polygon";
@@ -12,7 +12,7 @@ import { fitQuad } from "../perspective/fitQuad";
 const MARGIN_RATIO = 0.1;
 const MIN_MARGIN_PX = 16;
 
-/** The share of the quad `corners` that lies inside `outline`. */
+/** The fraction of the quad `corners` that lies inside `outline`. */
 function getCoverage(outline, corners) {
   return getPolygonArea(clipPolygon(outline, corners)) / getPolygonArea(corners);
 }
@@ -35,7 +35,7 @@ export async function detectShapeInside({ cv, image, photo, plane, checkpoint },
   const region = getSearchRegion(corners, photo);
   const detections = await detectOutlines(cv, image, { region, checkpoint });
   const detection = maxBy(detections, ({ outline }) => getCoverage(outline, corners));
-  if (!detection || getCoverage(detection.outline, corners) < MIN_OPAQUE_SHARE) {
+  if (!detection || getCoverage(detection.outline, corners) < MIN_OPAQUE_FRACTION) {
     return { shape: null, pose: plane.pose };
   }
 

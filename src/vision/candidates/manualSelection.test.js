@@ -1,7 +1,7 @@
 import { getBoundingBox } from "@/utils/geometry/polygon";
 import { getRectangleCorners, scaleQuad } from "@/utils/geometry/quad";
 import { createPoints } from "../../../test/vision/createPoints";
-import { getOpaqueShare } from "../../../test/vision/inspectImage";
+import { getOpaqueFraction } from "../../../test/vision/inspectImage";
 import { detectScene, openScene } from "../../../test/vision/openScene";
 import { normalizePoints } from "../photoCoordinates";
 
@@ -48,7 +48,7 @@ describe("a drawn rectangle", () => {
 
     const cutout = await empty.renderCrop(candidate);
 
-    expect([cutout.width, getOpaqueShare(cutout)]).toEqual([Math.round(region.width * 640), 1]);
+    expect([cutout.width, getOpaqueFraction(cutout)]).toEqual([Math.round(region.width * 640), 1]);
   });
 });
 
@@ -62,7 +62,7 @@ describe("a drawn quad", () => {
   test("gets the outline of the magnet inside it", async () => {
     const candidate = await tilted.processor.createQuadCandidate(tilted.photo, getTrueQuad(1));
 
-    expect(getOpaqueShare(await tilted.renderCrop(candidate))).toBeCloseTo(Math.PI / 4, 1);
+    expect(getOpaqueFraction(await tilted.renderCrop(candidate))).toBeCloseTo(Math.PI / 4, 1);
   });
 
   test("with no magnet inside gives the plain crop", async () => {
@@ -70,7 +70,7 @@ describe("a drawn quad", () => {
 
     const cutout = await empty.renderCrop(candidate);
 
-    expect([candidate.outline, getOpaqueShare(cutout)]).toEqual([DRAWN_QUAD, 1]);
+    expect([candidate.outline, getOpaqueFraction(cutout)]).toEqual([DRAWN_QUAD, 1]);
   });
 
   test("with the rectangle mask is corrected by the photo's pose, without detection", async () => {
@@ -129,6 +129,6 @@ describe("moving the handles", () => {
 
     const candidate = await moveHandles({ ...disc, cropOptions: rectangle.cropOptions }, 1.1);
 
-    expect(getOpaqueShare(await tilted.renderCrop(candidate))).toBeCloseTo(Math.PI / 4, 1);
+    expect(getOpaqueFraction(await tilted.renderCrop(candidate))).toBeCloseTo(Math.PI / 4, 1);
   });
 });

@@ -1,5 +1,5 @@
 import sumBy from "lodash/sumBy";
-import { MIN_OPAQUE_SHARE } from "@/constants/vision";
+import { MIN_OPAQUE_FRACTION } from "@/constants/vision";
 import { clipPolygon } from "@/utils/geometry/clipPolygon";
 import { getPolygonArea } from "@/utils/geometry/polygon";
 import { isConvexQuad, scaleQuad } from "@/utils/geometry/quad";
@@ -7,7 +7,7 @@ import { decodeRings } from "../ringEncoding";
 
 /**
  * The outline and its holes inside the crop `corners`, in pixels. Returns no rings when they would
- * leave under MIN_OPAQUE_SHARE of the crop opaque.
+ * leave under MIN_OPAQUE_FRACTION of the crop opaque.
  */
 export function getClippedRings(corners, { rings, clipScale }, photoSize) {
   // Scaling a strongly tapered quad can carry it across its own horizon.
@@ -17,7 +17,7 @@ export function getClippedRings(corners, { rings, clipScale }, photoSize) {
     clipPolygon(ring, boundary),
   );
   const opaqueArea = getPolygonArea(outline) - sumBy(holes, getPolygonArea);
-  return opaqueArea >= MIN_OPAQUE_SHARE * getPolygonArea(corners)
+  return opaqueArea >= MIN_OPAQUE_FRACTION * getPolygonArea(corners)
     ? [outline, ...holes.filter((hole) => hole.length > 0)]
     : [];
 }

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { getBoundingBox } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
-import { findMarker, getOpaqueShare, getPixel } from "../../../test/vision/inspectImage";
+import { findMarker, getOpaqueFraction, getPixel } from "../../../test/vision/inspectImage";
 import { detectScene, openScene } from "../../../test/vision/openScene";
 import { normalizePoints } from "../photoCoordinates";
 
@@ -45,14 +45,19 @@ test("positive straightening turns the picture clockwise", async () => {
 test.each([0, 10])(
   "the rectangle mask is fully opaque when straightened by %i°",
   async (straightenDegrees) => {
-    expect(getOpaqueShare(await renderDisc({ maskMode: "rectangle", straightenDegrees }))).toBe(1);
+    expect(getOpaqueFraction(await renderDisc({ maskMode: "rectangle", straightenDegrees }))).toBe(
+      1,
+    );
   },
 );
 
 test("the round mask turns a tilted disc into a circle", async () => {
   const cutout = await renderDisc({ maskMode: "round" });
 
-  expect([cutout.aspectRatio, getOpaqueShare(cutout)]).toEqual([1, expect.closeTo(Math.PI / 4, 1)]);
+  expect([cutout.aspectRatio, getOpaqueFraction(cutout)]).toEqual([
+    1,
+    expect.closeTo(Math.PI / 4, 1),
+  ]);
 });
 
 test("a hole is transparent", async () => {
@@ -75,10 +80,10 @@ test("the cutout is cropped to the bounds of its alpha", async () => {
 test.each([
   ["under 2% of the crop gives the plain crop", 900, 1],
   ["over 2% of the crop is applied", 2000, expect.closeTo(0.5, 1)],
-])("a triangular mask of %s", async (_, sideInCells, expectedOpaqueShare) => {
+])("a triangular mask of %s", async (_, sideInCells, expectedOpaqueFraction) => {
   const rings = [[7500, 5500, sideInCells, 0, 0, sideInCells]];
 
-  expect(getOpaqueShare(await renderDisc({ rings }))).toEqual(expectedOpaqueShare);
+  expect(getOpaqueFraction(await renderDisc({ rings }))).toEqual(expectedOpaqueFraction);
 });
 
 test("maxLongEdge limits the size of a preview", async () => {
@@ -92,7 +97,7 @@ test("invalid stored options give the plain corrected crop", async () => {
     quarterTurns: null,
   });
 
-  expect([cutout.aspectRatio, getOpaqueShare(cutout)]).toEqual([expect.closeTo(1.5, 1), 1]);
+  expect([cutout.aspectRatio, getOpaqueFraction(cutout)]).toEqual([expect.closeTo(1.5, 1), 1]);
 });
 
 test("a magnet whose corners leave the photo keeps its whole face", async () => {
@@ -120,7 +125,9 @@ test.each([120, 220])(
 
     const { pixels } = await renderCrop({ cropQuad, cropOptions: { maskMode: "round" } });
 
-    const getTableShare = ({ red }) => (red - 0x28) / (0xdc - 0x28);
-    expect(pixels.filter((pixel) => pixel.alpha > 0 && getTableShare(pixel) > 0.15).length).toBe(0);
+    const getTableFraction = ({ red }) => (red - 0x28) / (0xdc - 0x28);
+    expect(pixels.filter((pixel) => pixel.alpha > 0 && getTableFraction(pixel) > 0.15).length).toBe(
+      0,
+    );
   },
 );

@@ -36,8 +36,8 @@ export function intersectBoxes(first, second) {
   return { x, y, width: Math.max(right - x, 0), height: Math.max(bottom - y, 0) };
 }
 
-/** The share of the area of `box` that lies inside `other`. */
-export function getOverlapShare(box, other) {
+/** The fraction of the area of `box` that lies inside `other`. */
+export function getOverlapFraction(box, other) {
   const { width, height } = intersectBoxes(box, other);
   return (width * height) / (box.width * box.height);
 }

@@ -65,7 +65,7 @@ export function getHullIndexes(ring) {
   return sortBy([...buildChain(indexes), ...buildChain(indexes.reverse())]);
 }
 
-/** The ring's share of the area of its convex hull. */
+/** The ring's fraction of the area of its convex hull. */
 export function getSolidity(ring) {
   return getPolygonArea(ring) / getPolygonArea(getHullIndexes(ring).map((index) => ring[index]));
 }

@@ -6,8 +6,8 @@ export function getMedian(values) {
   return getQuantile(values, 0.5);
 }
 
-/** The share of `items` that satisfy `predicate`, or 0 when there are none. */
-export function getShare(items, predicate) {
+/** The fraction of `items` that satisfy `predicate`, or 0 when there are none. */
+export function getFraction(items, predicate) {
   return items.filter(predicate).length / Math.max(items.length, 1);
 }
 

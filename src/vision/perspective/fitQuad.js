@@ -26,8 +26,8 @@ const MAX_FLAWED_ROUGHNESS_RATIO = 0.045;
 
 // A rounded corner of radius r lies (√2 − 1) r from the intersection of its two sides.
 const RADIUS_PER_CORNER_GAP = 1 / (Math.SQRT2 - 1);
-const MAX_CORNER_SHARE_OF_SIDE = 0.22;
-const MIN_BODY_SHARE = 0.6;
+const MAX_CORNER_FRACTION_OF_SIDE = 0.22;
+const MIN_BODY_FRACTION = 0.6;
 const MAX_AREA_MISMATCH = 0.09;
 
 /** The samples from index `start` up to but excluding `end`, wrapping around. */
@@ -90,7 +90,10 @@ function trimRoundedCorners(arcs, corners, size) {
   return mapEdges(corners, (start, end, index) => {
     const line = createLine(start, end);
     const length = getDistance(start, end);
-    const margin = Math.min(radius + CORNER_MARGIN_RATIO * size, MAX_CORNER_SHARE_OF_SIDE * length);
+    const margin = Math.min(
+      radius + CORNER_MARGIN_RATIO * size,
+      MAX_CORNER_FRACTION_OF_SIDE * length,
+    );
     return arcs[index].filter(
       (point) => Math.abs(getLinePosition(line, point) - length / 2) < length / 2 - margin,
     );
@@ -123,7 +126,7 @@ export function fitQuad(outline, photoSize) {
   const samples = orientClockwise(resamplePolygon(body, SAMPLE_COUNT));
   const area = getPolygonArea(samples);
   const size = Math.sqrt(area);
-  if (area <= MIN_BODY_SHARE * getPolygonArea(outline)) {
+  if (area <= MIN_BODY_FRACTION * getPolygonArea(outline)) {
     return null;
   }
 

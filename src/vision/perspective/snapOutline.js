@@ -12,12 +12,12 @@ import { getRectangleCorners } from "@/utils/geometry/quad";
 import { getMedian } from "../detection/statistics";
 
 const SAMPLE_COUNT = 120;
-const MIN_INLIER_SHARE = 0.75;
+const MIN_INLIER_FRACTION = 0.75;
 const MIN_TOLERANCE_PX = 1;
 
 // A long arc that is off the shape, such as a bowed side, is part of the design.
 const ARC_SAMPLE_COUNT = SAMPLE_COUNT / 6;
-const MIN_ARC_INLIER_SHARE = 0.25;
+const MIN_ARC_INLIER_FRACTION = 0.25;
 
 // Fractions of the outline's size, the square root of its area.
 const MIN_TOLERANCE_RATIO = 0.0025;
@@ -51,8 +51,8 @@ function getMinArcSum(values) {
 function hasOnlySmallDefects(distances, size, tolerance) {
   const inliers = distances.map((distance) => Number(distance < tolerance * size));
   return (
-    mean(inliers) >= MIN_INLIER_SHARE &&
-    getMinArcSum(inliers) >= MIN_ARC_INLIER_SHARE * ARC_SAMPLE_COUNT &&
+    mean(inliers) >= MIN_INLIER_FRACTION &&
+    getMinArcSum(inliers) >= MIN_ARC_INLIER_FRACTION * ARC_SAMPLE_COUNT &&
     Math.max(...distances) < MAX_DEFECT_RATIO * size
   );
 }

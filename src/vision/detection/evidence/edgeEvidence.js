@@ -12,7 +12,7 @@ const MAX_BRIGHTNESS_DEVIATION = 0.04;
 const MAX_GRAIN_TO_MEDIAN_RATIO = 4;
 const ISOTROPIC_GRAIN_TO_MEDIAN_RATIO = 0.4;
 const SHADING_WINDOW_PIXELS = 7;
-// Restores the share of a sharp edge that subtracting the shading removes.
+// Restores the fraction of a sharp edge that subtracting the shading removes.
 const SHARP_EDGE_GAIN = 1.5;
 
 const LOCAL_TEXTURE_SCALE = 1 / 4;

@@ -1,7 +1,7 @@
 import clamp from "lodash/clamp";
 import sortBy from "lodash/sortBy";
 import uniqWith from "lodash/uniqWith";
-import { getFrameBox, getOverlapShare, intersectBoxes, padBox, scaleBox } from "../box";
+import { getFrameBox, getOverlapFraction, intersectBoxes, padBox, scaleBox } from "../box";
 import { CELL_PIXELS } from "./workingImage";
 
 // The edge threshold follows the frame: faint lines count on a plain door, but not on marble.
@@ -46,5 +46,5 @@ export function findSearchBoxes(cv, coarseEvidence) {
     .components.filter(({ area }) => area >= MIN_CELL_COUNT)
     .map((cells) => scaleBox(intersectBoxes(padBox(cells, MARGIN_CELLS), frame), CELL_PIXELS));
   const largestFirst = sortBy(boxes, ({ width, height }) => -width * height);
-  return uniqWith(largestFirst, (box, largerBox) => getOverlapShare(box, largerBox) === 1);
+  return uniqWith(largestFirst, (box, largerBox) => getOverlapFraction(box, largerBox) === 1);
 }

@@ -1,15 +1,15 @@
 import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
-import { getShare } from "../statistics";
+import { getFraction } from "../statistics";
 import { sampleColors } from "./sampling";
 
 const MAX_EDGE_DEVIATIONS = 4;
 const EDGE_MARGIN_PIXELS = 2;
 const MAX_PATCH_COUNT = 20;
 const MIN_PATCH_AREA_RATIO = 0.002;
-const MIN_FRAME_SHARE = 0.3;
-const FRAME_SHARE_EXPONENT = 3;
+const MIN_FRAME_FRACTION = 0.3;
+const FRAME_FRACTION_EXPONENT = 3;
 // In log colour.
 const MAX_CHROMA_DIFFERENCE = 0.12;
 const MAX_BRIGHTNESS_DIFFERENCE = 0.8;
@@ -25,7 +25,7 @@ function touchesFrame({ x, y, width, height }, image) {
   return x === 0 || y === 0 || x + width === image.width || y + height === image.height;
 }
 
-/** The largest connected parts of `smoothMask`, each with the share of the frame in its colour. */
+/** The largest components of `smoothMask`, each with the fraction of the frame in its colour. */
 function findPatches(cv, image, smoothMask, frameColors) {
   const { labels, components } = cv.labelComponents(smoothMask);
   return sortBy(components, "area")
@@ -34,11 +34,13 @@ function findPatches(cv, image, smoothMask, frameColors) {
     .map((component) => {
       const mask = cv.compareValues(labels, "==", component.label);
       const color = cv.getChannelMeans(image, mask);
-      const frameShare = getShare(frameColors, (frameColor) => isSimilarColor(frameColor, color));
+      const frameFraction = getFraction(frameColors, (frameColor) =>
+        isSimilarColor(frameColor, color),
+      );
       return {
         mask,
         color,
-        frameShare,
+        frameFraction,
         area: component.area,
         isOnFrame: touchesFrame(component, image),
       };
@@ -52,13 +54,15 @@ function findPatches(cv, image, smoothMask, frameColors) {
 function selectSurfacePatches(patches) {
   // An enclosed patch may be a pale magnet, so it counts only when the frame offers no surface.
   const framePatches = patches.filter(({ isOnFrame }) => isOnFrame);
-  const isSurfaceOnFrame = framePatches.some(({ frameShare }) => frameShare > MIN_FRAME_SHARE);
+  const isSurfaceOnFrame = framePatches.some(
+    ({ frameFraction }) => frameFraction > MIN_FRAME_FRACTION,
+  );
   const eligible = isSurfaceOnFrame ? framePatches : patches;
   const growGroup = (group) =>
     eligible.filter(({ color }) => group.some((patch) => isSimilarColor(color, patch.color)));
   const mainPatch = maxBy(
     eligible,
-    (patch) => patch.frameShare ** FRAME_SHARE_EXPONENT * sumBy(growGroup([patch]), "area"),
+    (patch) => patch.frameFraction ** FRAME_FRACTION_EXPONENT * sumBy(growGroup([patch]), "area"),
   );
   // Growing twice follows a gradual change in the light.
   return growGroup(growGroup([mainPatch]));

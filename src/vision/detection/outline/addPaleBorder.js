@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import unzip from "lodash/unzip";
 import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getHullIndexes, getSpreadIndexes, resampleRing } from "../ring";
-import { getMedian, getShare } from "../statistics";
+import { getMedian, getFraction } from "../statistics";
 import { readSharpness } from "./readSharpness";
 import { createRays, snapRing } from "./snapRing";
 import { snapToNearestEdge } from "./snapToNearestEdge";
@@ -25,7 +25,7 @@ const STEP_PENALTY = 0.35;
 
 const NEIGHBOR_DEPTH_WORKING_PIXELS = 2;
 const MIN_NEIGHBOR_COLOR_DEVIATIONS = 7;
-const MAX_NEIGHBOR_SHARE = 0.2;
+const MAX_NEIGHBOR_FRACTION = 0.2;
 
 // Ratios of areas.
 const MIN_SILHOUETTE_TO_PRINT_RATIO = 1.03;
@@ -65,7 +65,7 @@ function findBorderOffsets(rays, readProfile, maxWidth) {
   const tolerance = Math.round(1 + WIDTH_TOLERANCE_RATIO * (MIN_WIDTH_PIXELS + peak));
   const first = Math.max(0, peak - tolerance);
   const last = peak + tolerance;
-  const support = getShare(rows, (row) => hasCrispEdge(row.slice(first, last + 1)));
+  const support = getFraction(rows, (row) => hasCrispEdge(row.slice(first, last + 1)));
   const minTotal = MIN_PEAK_TO_MEDIAN_RATIO * getMedian(totals) + MIN_PEAK_SHARPNESS * rows.length;
   if (support < MIN_SUPPORT || totals[peak] < minTotal) return null;
   return { firstOffset: MIN_WIDTH_PIXELS + first, lastOffset: MIN_WIDTH_PIXELS + last };
@@ -85,7 +85,7 @@ function findBorder(innerRing, { readProfile, readColor, shrinkRay, scale }) {
   const outerOffset = offsets.lastOffset * scale + NEIGHBOR_DEPTH_WORKING_PIXELS;
   const endsAtNeighbor = (ray) =>
     readColor(shrinkRay(ray), outerOffset) > MIN_NEIGHBOR_COLOR_DEVIATIONS;
-  if (getShare(rays, endsAtNeighbor) > MAX_NEIGHBOR_SHARE) return null;
+  if (getFraction(rays, endsAtNeighbor) > MAX_NEIGHBOR_FRACTION) return null;
   const scoreRows = rays.map((ray) => readRow(ray, readProfile, offsets));
   return snapRing(rays, scoreRows, offsets.firstOffset, STEP_PENALTY);
 }

@@ -4,7 +4,7 @@ import { getPolygonArea, mapEdges } from "@/utils/geometry/polygon";
 import { getHullIndexes, getOutwardNormal, getSolidity, offsetPoint, sliceRing } from "../ring";
 import { readSharpness } from "./readSharpness";
 
-const MIN_AREA_SHARE = 0.006;
+const MIN_AREA_FRACTION = 0.006;
 const MIN_MOUTH_PIXELS = 30;
 const MIN_MEAN_DEPTH_PIXELS = 5;
 const MAX_BULGE = { ratio: 0.25, pixels: 40 };
@@ -52,7 +52,7 @@ function findFaintEdge(start, end, readProfile) {
  * for any one pixel, yet show along the whole mouth, which is then closed.
  */
 export function closeConcavities(ring, readProfile) {
-  const minArea = MIN_AREA_SHARE * getPolygonArea(ring);
+  const minArea = MIN_AREA_FRACTION * getPolygonArea(ring);
   const closedRing = mapEdges(getHullIndexes(ring), (startIndex, endIndex) => {
     const concavity = sliceRing(ring, startIndex, endIndex);
     const [start, end] = [ring[startIndex], ring[endIndex]];

@@ -5,7 +5,7 @@ import times from "lodash/times";
 import { rotatePoint } from "@/utils/geometry/point";
 import { getPolygonArea } from "@/utils/geometry/polygon";
 import { getSpreadIndexes } from "../ring";
-import { getMedian, getQuantile, getShare } from "../statistics";
+import { getMedian, getQuantile, getFraction } from "../statistics";
 import { getSlope, getTint } from "./createProfileReader";
 
 const PROBE_COUNT = 64;
@@ -26,7 +26,7 @@ const MIN_EDGE_TO_STRONGEST_RATIO = 0.15;
 
 const DEPTH_TOLERANCE = { pixels: 1.2, frontRatio: 0.1, backRatio: 0.3 };
 const MIN_SUPPORT = 0.5;
-const MIN_PLAIN_SHARE = 0.2;
+const MIN_PLAIN_FRACTION = 0.2;
 // A printed border shows on the opposite side as well.
 const MAX_BACK_TO_FRONT_RATIO = 0.85;
 const MAX_DARK_BACK_TO_FRONT_RATIO = 0.4;
@@ -78,7 +78,7 @@ function fitWall(probes, direction) {
 
 function getBackSupport(probes, { direction, width }) {
   const tolerance = DEPTH_TOLERANCE.pixels + DEPTH_TOLERANCE.backRatio * width;
-  return getShare(
+  return getFraction(
     getFacingProbes(probes, rotatePoint(direction, Math.PI)),
     ({ probe, cosine }) => Math.abs(probe.edgeDepth - width * cosine) < tolerance,
   );
@@ -88,7 +88,10 @@ function getBackSupport(probes, { direction, width }) {
 function isCredibleWall(wall, probes, size) {
   const { width, inliers, support } = wall;
   const backRatio = getBackSupport(probes, wall) / support;
-  const plainShare = getShare(inliers, ({ faceDepth, edgeDepth }) => faceDepth - edgeDepth <= 1);
+  const plainFraction = getFraction(
+    inliers,
+    ({ faceDepth, edgeDepth }) => faceDepth - edgeDepth <= 1,
+  );
   const isThin = width < THIN_WALL_RATIO * size;
   const isShaded =
     getMedian(inliers.map(({ tint, slope }) => tint / slope)) < MAX_SHADED_TINT_PER_SLOPE;
@@ -98,7 +101,7 @@ function isCredibleWall(wall, probes, size) {
   return (
     support > MIN_SUPPORT &&
     backRatio < MAX_BACK_TO_FRONT_RATIO &&
-    plainShare > MIN_PLAIN_SHARE &&
+    plainFraction > MIN_PLAIN_FRACTION &&
     (isThin || isShaded || isDark)
   );
 }

@@ -2,19 +2,19 @@ import maxBy from "lodash/maxBy";
 import { subtractPoints } from "@/utils/geometry/point";
 import { getBoundingBox, getPolygonArea, isPointInPolygon } from "@/utils/geometry/polygon";
 import { getRay, getSpreadIndexes } from "../ring";
-import { getQuantile, getShare } from "../statistics";
+import { getQuantile, getFraction } from "../statistics";
 import { convertContourToRing } from "./proposeRings";
 
 const MAX_PIXEL_COLOR_DEVIATIONS = 5;
 const MAX_MEAN_COLOR_DEVIATIONS = 2;
 const OUTLINE_MARGIN_PIXELS = 2;
 const MIN_CONTOUR_POINT_COUNT = 10;
-const MIN_AREA_SHARE = 0.002;
-const MIN_REMAINING_AREA_SHARE = 0.8;
+const MIN_AREA_FRACTION = 0.002;
+const MIN_REMAINING_AREA_FRACTION = 0.8;
 
 const RIM_RAY_COUNT = 24;
 const MIN_RIM_COLOR_DEVIATIONS = 7;
-const MIN_RIM_SHARE = 0.65;
+const MIN_RIM_FRACTION = 0.65;
 const RIM_EDGE_QUANTILE = 0.35;
 const MIN_RIM_EDGE_DEVIATIONS = 10;
 const MAX_INNER_TO_RIM_EDGE_RATIO = 0.25;
@@ -25,10 +25,10 @@ const LIT_DARKNESS = { min: -0.13, max: 0.22 };
 // Convex magnets are mostly prints, in which a patch of the surface's colour is rarely an opening.
 const CONVEX = {
   minSolidity: 0.93,
-  minRimShare: 0.9,
+  minRimFraction: 0.9,
   minShading: 0.2,
   maxLitDarkness: 0.1,
-  minAreaShare: 0.02,
+  minAreaFraction: 0.02,
 };
 
 function measureRim(ring, { readColor, readEdge, readDarkness }) {
@@ -39,21 +39,21 @@ function measureRim(ring, { readColor, readEdge, readDarkness }) {
     Math.max(readColor(ray, 2), readColor(ray, 3)) > MIN_RIM_COLOR_DEVIATIONS;
   const litDarkness = getQuantile(darknesses, LIT_QUANTILE);
   return {
-    share: getShare(rays, isMagnet),
+    magnetFraction: getFraction(rays, isMagnet),
     edge: getQuantile(edges, RIM_EDGE_QUANTILE),
     litDarkness,
     shading: getQuantile(darknesses, 1 - LIT_QUANTILE) - litDarkness,
   };
 }
 
-function isOpeningRim({ share, edge, litDarkness, shading }, isConvex) {
+function isOpeningRim({ magnetFraction, edge, litDarkness, shading }, isConvex) {
   return (
-    share > MIN_RIM_SHARE &&
+    magnetFraction > MIN_RIM_FRACTION &&
     edge > MIN_RIM_EDGE_DEVIATIONS &&
     litDarkness > LIT_DARKNESS.min &&
     litDarkness < LIT_DARKNESS.max &&
     (!isConvex ||
-      (share > CONVEX.minRimShare &&
+      (magnetFraction > CONVEX.minRimFraction &&
         shading > CONVEX.minShading &&
         litDarkness < CONVEX.maxLitDarkness))
   );
@@ -88,11 +88,11 @@ function cropEvidence(cv, ring, evidence) {
 
 function findOpeningContours(cv, region, crop, evidence) {
   const isConvex = region.solidity > CONVEX.minSolidity;
-  const minAreaShare = isConvex ? CONVEX.minAreaShare : MIN_AREA_SHARE;
-  const surfaceShare = cv.getChannelMeans(crop.surfaceMask, crop.regionMask)[0] / 255;
-  if (surfaceShare < minAreaShare) return [];
+  const minAreaFraction = isConvex ? CONVEX.minAreaFraction : MIN_AREA_FRACTION;
+  const surfaceFraction = cv.getChannelMeans(crop.surfaceMask, crop.regionMask)[0] / 255;
+  if (surfaceFraction < minAreaFraction) return [];
 
-  const minArea = minAreaShare * region.area;
+  const minArea = minAreaFraction * region.area;
   const interior = cv.applyMorphology(crop.regionMask, "erode", OUTLINE_MARGIN_PIXELS, "square");
   return cv
     .findContours(cv.applyMorphology(cv.getMinimum(crop.surfaceMask, interior), "open", 1))
@@ -124,7 +124,7 @@ export function findOpenings(cv, region, evidence) {
     );
     const remainder = cv.subtractMatrices(crop.regionMask, cv.getMinimum(reach, crop.surfaceMask));
     const ring = convertContourToRing(maxBy(cv.findContours(remainder), "length") ?? [], crop);
-    if (getPolygonArea(ring) < MIN_REMAINING_AREA_SHARE * region.area)
+    if (getPolygonArea(ring) < MIN_REMAINING_AREA_FRACTION * region.area)
       return { ring: region.ring, holes };
     return { ring, holes: holes.filter(([point]) => isPointInPolygon(point, ring)) };
   });

@@ -8,8 +8,8 @@ import { proposeRegions } from "./proposeRegions";
 import { isPartOf, selectRegions } from "./selectRegions";
 import { splitAtNecks } from "./splitAtNecks";
 
-const PRINT_AREA_SHARE = { min: 0.5, max: 0.98 };
-const MIN_ENCLOSURE_SHARE = 0.01;
+const PRINT_AREA_FRACTION = { min: 0.5, max: 0.98 };
+const MIN_ENCLOSURE_FRACTION = 0.01;
 const MIN_PRINT_SOLIDITY = 0.7;
 const CONVEX_SOLIDITY = 0.9;
 
@@ -18,8 +18,8 @@ function findPrint(region, prints) {
   const innerPrints = prints.filter(
     (print) =>
       print.solidity > MIN_PRINT_SOLIDITY &&
-      print.area > PRINT_AREA_SHARE.min * region.area &&
-      print.area < PRINT_AREA_SHARE.max * region.area &&
+      print.area > PRINT_AREA_FRACTION.min * region.area &&
+      print.area < PRINT_AREA_FRACTION.max * region.area &&
       isPartOf(print, region),
   );
   return maxBy(innerPrints, ({ area, solidity }) => area / solidity);
@@ -31,7 +31,7 @@ function separateMagnets(cv, region, evidence) {
   const whole = addOpenings(region);
   // The surface that a circle of touching magnets encloses looks like a hole.
   const enclosures = whole.holes.filter(
-    (hole) => getPolygonArea(hole) > MIN_ENCLOSURE_SHARE * region.area,
+    (hole) => getPolygonArea(hole) > MIN_ENCLOSURE_FRACTION * region.area,
   );
   const opened =
     enclosures.length > 0 ? measureRegion(joinHoles(region.ring, enclosures), evidence) : region;

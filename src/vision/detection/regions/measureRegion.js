@@ -3,7 +3,7 @@ import sum from "lodash/sum";
 import { getDistance, getMeanPoint, subtractPoints } from "@/utils/geometry/point";
 import { getBoundingBox, getPerimeter, getPolygonArea } from "@/utils/geometry/polygon";
 import { getCyclicItem, getRay, getSolidity, getSpreadIndexes } from "../ring";
-import { getMedian, getQuantile, getShare } from "../statistics";
+import { getMedian, getQuantile, getFraction } from "../statistics";
 
 const MAX_SAMPLE_COUNT = 64;
 const MIN_SAMPLE_SPACING_PIXELS = 6;
@@ -80,10 +80,10 @@ function getContent(polygon, { readEdge, readColor }) {
 /**
  * Describes the region inside `ring`, whose points are one working pixel apart:
  * - `polygon`: a few of those points
- * - `support`: the share of the boundary, off the frame, that follows an edge or a change of colour
+ * - `support`: the fraction of the boundary, off the frame, that follows an edge or a colour step
  * - `lowContrast`: the contrast of the weakest part of that boundary, in standard deviations
- * - `isolation`: the share of that boundary with the surface outside it
- * - `frameShare`: the share of the boundary on the frame
+ * - `isolation`: the fraction of that boundary with the surface outside it
+ * - `frameFraction`: the fraction of the boundary on the frame
  * - `content`: the evidence inside, in standard deviations
  * - `compactness`: 1 for a disc, and near 0 for a line
  */
@@ -107,8 +107,8 @@ export function measureRegion(ring, evidence) {
     bounds: getBoundingBox(polygon),
     support: getSupport(ring, innerIndexes, contrasts),
     lowContrast: Math.max(1, getQuantile(contrasts, LOW_CONTRAST_QUANTILE)),
-    isolation: getShare(rays, (ray) => hasSurfaceOutside(ray, evidence)),
-    frameShare: 1 - rays.length / polygon.length,
+    isolation: getFraction(rays, (ray) => hasSurfaceOutside(ray, evidence)),
+    frameFraction: 1 - rays.length / polygon.length,
     content: getContent(polygon, evidence),
     compactness: (4 * Math.PI * area) / perimeter ** 2,
     solidity: getSolidity(polygon),

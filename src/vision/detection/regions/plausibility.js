@@ -15,7 +15,7 @@ const MINOR_MAGNET = {
   content: 14,
   isolation: 0.85,
 };
-const MAX_FRAME_SHARE = 0.35;
+const MAX_FRAME_FRACTION = 0.35;
 
 const MINOR_TO_PHOTO_AREA_RATIO = 0.004;
 const MINOR_TO_LARGEST_AREA_RATIO = 0.15;
@@ -30,7 +30,7 @@ function coversFrameCorner({ ring }, { width, height }) {
 /** Tells a magnet that the frame cuts from a handle, a door edge or the floor beyond a table. */
 function isPlausibleOnFrame(region, size) {
   return (
-    region.frameShare < MAX_FRAME_SHARE &&
+    region.frameFraction < MAX_FRAME_FRACTION &&
     meetsMinimums(region, MAGNET_ON_FRAME) &&
     !coversFrameCorner(region, size)
   );
@@ -45,7 +45,7 @@ export function isPlausibleMagnet(region, size) {
     hasMagnetSize(region, size) &&
     meetsMinimums(region, ANY_MAGNET) &&
     (meetsMinimums(region, DETAILED_MAGNET) || meetsMinimums(region, PLAIN_MAGNET)) &&
-    (region.frameShare === 0 || isPlausibleOnFrame(region, size))
+    (region.frameFraction === 0 || isPlausibleOnFrame(region, size))
   );
 }
 
@@ -60,6 +60,7 @@ export function removeClutter(regions, { width, height }) {
     .filter(({ area }) => area > MIN_TO_LARGEST_AREA_RATIO * largestArea)
     .filter(
       (region) =>
-        region.area > minorArea || (region.frameShare === 0 && meetsMinimums(region, MINOR_MAGNET)),
+        region.area > minorArea ||
+        (region.frameFraction === 0 && meetsMinimums(region, MINOR_MAGNET)),
     );
 }

@@ -51,7 +51,7 @@ function areDecisive(proposals, evidence) {
   const isConfirmed = (region) => isFoundAt(COLOR_LEVEL, region) && isFoundAt(STRICT_LEVEL, region);
   const plausibleRegions = proposals.filter((region) => isPlausibleMagnet(region, evidence));
   return (
-    clearRegions.every((region) => region.frameShare === 0 && isConfirmed(region)) &&
+    clearRegions.every((region) => region.frameFraction === 0 && isConfirmed(region)) &&
     selectRegions(plausibleRegions, evidence).every(isConfirmed)
   );
 }

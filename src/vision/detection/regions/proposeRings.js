@@ -1,7 +1,7 @@
 const RIDGE_WINDOW_PIXELS = 5;
 const MIN_RIDGE_TO_MEAN_RATIO = 1.1;
 const FLANK_DEPTH_PIXELS = 2;
-// The share of a square, out of 255, in one corner. Ignoring it makes the square act as a disc.
+// The fraction of a square, out of 255, in one corner. Ignoring it makes the square act as a disc.
 const BOX_CORNER_LEVELS = 12;
 const MIN_CONTOUR_POINT_COUNT = 60;
 

@@ -2,9 +2,9 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import { getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
-import { getOverlapShare } from "../box";
+import { getOverlapFraction } from "../box";
 import { getSpreadIndexes } from "../ring";
-import { getShare } from "../statistics";
+import { getFraction } from "../statistics";
 import { isCluster } from "./isCluster";
 
 const SUPPORT_EXPONENT = 4;
@@ -16,10 +16,10 @@ const CONTRAST_EXPONENT = 0.03;
 const EDGE_BAND_PIXELS = 1.3;
 const MIN_WEIGHT_GAIN_RATIO = 1.01;
 
-const SAME_BOUNDS_OVERLAP_SHARE = 0.8;
+const SAME_BOUNDS_OVERLAP_FRACTION = 0.8;
 const PROBE_COUNT = 7;
 const PROBE_DEPTH_RATIO = 0.3;
-const MIN_PROBE_SHARE = 0.4;
+const MIN_PROBE_FRACTION = 0.4;
 
 /** The area of a region, made comparable between levels. */
 export function getNetArea({ area, perimeter, level }) {
@@ -27,21 +27,21 @@ export function getNetArea({ area, perimeter, level }) {
 }
 
 function getWeight(region) {
-  const { support, lowContrast, solidity, frameShare } = region;
+  const { support, lowContrast, solidity, frameFraction } = region;
   const quality = support ** SUPPORT_EXPONENT * lowContrast ** CONTRAST_EXPONENT;
   const prior =
-    (solidity > CONVEX_SOLIDITY ? CONVEX_WEIGHT : 1) * (frameShare > 0 ? ON_FRAME_WEIGHT : 1);
+    (solidity > CONVEX_SOLIDITY ? CONVEX_WEIGHT : 1) * (frameFraction > 0 ? ON_FRAME_WEIGHT : 1);
   return getNetArea(region) * quality * prior;
 }
 
 export function isPartOf(part, { bounds, polygon }) {
-  const overlapShare = getOverlapShare(bounds, part.bounds);
-  if (overlapShare === 0) return false;
-  if (overlapShare > SAME_BOUNDS_OVERLAP_SHARE) return true;
+  const overlapFraction = getOverlapFraction(bounds, part.bounds);
+  if (overlapFraction === 0) return false;
+  if (overlapFraction > SAME_BOUNDS_OVERLAP_FRACTION) return true;
   const center = getMeanPoint(part.polygon);
   const isInside = (index) =>
     isPointInPolygon(interpolatePoints(part.polygon[index], center, PROBE_DEPTH_RATIO), polygon);
-  return getShare(getSpreadIndexes(part.polygon, PROBE_COUNT), isInside) > MIN_PROBE_SHARE;
+  return getFraction(getSpreadIndexes(part.polygon, PROBE_COUNT), isInside) > MIN_PROBE_FRACTION;
 }
 
 /** Reduces nested and repeated `proposals` to the disjoint regions that explain them best. */
