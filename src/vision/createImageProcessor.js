@@ -19,7 +19,7 @@ const UNKNOWN_PLANE = { shapes: [], pose: null };
 export function createImageProcessor(loadBackend, scheduleTask = setTimeout) {
   const loadOpenCv = once(async () => createOpenCv(await loadBackend()));
   const enqueueTask = pLimit(1);
-  const passCheckpoint = createCheckpoint(scheduleTask);
+  const runCheckpoint = createCheckpoint(scheduleTask);
   let cachedPhoto = null;
   // renderDerivatives usually follows renderCutout, and then need not decode the PNG.
   let cachedCutout = null;
@@ -54,7 +54,7 @@ export function createImageProcessor(loadBackend, scheduleTask = setTimeout) {
   /** Calls `task` with a job: `{ cv, image, photo, plane, checkpoint }`. */
   function runPhotoTask({ name, focalLength35mm = null }, task, signal) {
     return runTask(async (cv) => {
-      const checkpoint = () => passCheckpoint(signal);
+      const checkpoint = () => runCheckpoint(signal);
       await checkpoint();
       const { image, plane } = await loadPhoto(cv, name);
       await checkpoint();
@@ -91,7 +91,7 @@ export function createImageProcessor(loadBackend, scheduleTask = setTimeout) {
       runTask(async (cv) => {
         const isCached = cachedCutout?.name === cutoutName;
         const cutout = isCached ? cachedCutout.image : await cv.readImage(cutoutName, 4);
-        return renderDerivatives({ cv, checkpoint: passCheckpoint }, cutout, cutoutName);
+        return renderDerivatives({ cv, checkpoint: runCheckpoint }, cutout, cutoutName);
       }),
 
     getPhotoSize: (name) =>

@@ -18,7 +18,7 @@ const cropOptionsSchema = z.looseObject({
   focalLength35mm: positiveNumber.nullable().catch(null),
   /** The outline and its holes, as ringEncoding.js writes them. Empty when none was found. */
   rings: z.array(ringSchema).catch([]),
-  /** The pose of the surface, or null when the photo gave no trustworthy cue. */
+  /** The pose of the surface, or null when the photo gave no reliable cue. */
   planePose: poseSchema.nullable().catch(null),
   /**
    * The outline is clipped to `cropQuad` scaled by this factor. It exceeds 1 where the magnet's

@@ -34,7 +34,7 @@ async function updateOutline(job, corners, cropOptions) {
   return { ...cropOptions, rings, clipScale: 1, planePose: cropOptions.planePose ?? pose };
 }
 
-/** `cropQuad` is returned unchanged. `previousOptions` hold the mask, or all of a moved crop's. */
+/** Returns a candidate with exactly `cropQuad`. `previousOptions` may be partial or undefined. */
 export async function createQuadCandidate(job, cropQuad, previousOptions) {
   const { photo } = job;
   const corners = convertQuadToPixels(cropQuad, photo);

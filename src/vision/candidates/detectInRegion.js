@@ -3,7 +3,7 @@ import { convertQuadToPixels } from "../photoCoordinates";
 import { createCandidate } from "./createCandidate";
 import { detectShapeInside } from "./detectShapeInside";
 
-/** Where no magnet can be told from the surface, the candidate is the plain crop of `region`. */
+/** Where no magnet is detected, the candidate is the plain crop of `region`. */
 export async function detectInRegion(job, region) {
   const { cv, photo } = job;
   const corners = convertQuadToPixels(getRectangleCorners(region), photo);

@@ -14,7 +14,7 @@ function getGridSize({ width, height }) {
  * Normalised convolution. Returns `meanColors`, the mean of the `interior` colours near each pixel,
  * and the mask `uncovered` of the pixels that have none nearby.
  */
-function spreadInteriorColors(cv, colors, interior) {
+function extrapolateInteriorColors(cv, colors, interior) {
   const gridSize = getGridSize(colors);
   const mask = cv.resizeMatrix(interior, gridSize, "nearest");
   const samples = cv.mergeChannels([cv.resizeMatrix(colors, gridSize, "nearest"), mask]);
@@ -35,7 +35,7 @@ export function removeFringe(cv, colors, alpha) {
   return cv.runInScope(() => {
     const opaque = cv.compareValues(alpha, "==", 255);
     const interior = cv.applyMorphology(opaque, "erode", 1, "square");
-    const { meanColors, uncovered } = spreadInteriorColors(cv, colors, interior);
+    const { meanColors, uncovered } = extrapolateInteriorColors(cv, colors, interior);
     const thinParts = cv.applyMask(alpha, uncovered);
     return cv.selectByMask(cv.getMaximum(interior, thinParts), colors, meanColors);
   });

@@ -6,7 +6,7 @@ import { detectScene, openScene } from "../../../test/vision/openScene";
 import { normalizePoints } from "../photoCoordinates";
 
 const FLAT_TILTED_VIEW = { tiltDegrees: 35, tiltAxisDegrees: 30, thicknessMm: 0, fillRatio: 0.5 };
-const expectNear = (x, y) => ({ x: expect.closeTo(x, 1.5), y: expect.closeTo(y, 1.5) });
+const createPointMatcher = (x, y) => ({ x: expect.closeTo(x, 1.5), y: expect.closeTo(y, 1.5) });
 
 async function loadRenderer(magnet, view = FLAT_TILTED_VIEW) {
   const { candidates, renderCrop } = await detectScene({ ...view, magnets: [magnet] });
@@ -31,7 +31,7 @@ test.each([
   [2, 0.75, 0.75],
   [3, 0.25, 0.75],
 ])("%i quarter turns move the top left marker to (%f, %f)", async (quarterTurns, x, y) => {
-  expect(findMarker(await renderRectangle({ quarterTurns }))).toEqual(expectNear(x, y));
+  expect(findMarker(await renderRectangle({ quarterTurns }))).toEqual(createPointMatcher(x, y));
 });
 
 test("positive straightening turns the picture clockwise", async () => {

@@ -6,16 +6,16 @@ import { traceMagnet } from "./outline/traceMagnet";
 import { findRegions } from "./regions/findRegions";
 
 // No step of tracing looks farther than this outside a coarse ring.
-const TRACING_REACH_PIXELS = 128;
+const TRACING_MARGIN_PIXELS = 128;
 
 /** Converts the rings of a coarse region from working pixels to those of the photo. */
-function enlargeRegion({ ring, holes, isConvex, printRing }, scale) {
-  const enlargeRing = (points) => points.map(({ x, y }) => ({ x: x / scale.x, y: y / scale.y }));
+function convertRegionToPhoto({ ring, holes, isConvex, printRing }, scale) {
+  const convertRing = (points) => points.map(({ x, y }) => ({ x: x / scale.x, y: y / scale.y }));
   return {
-    ring: enlargeRing(ring),
-    holes: holes.map(enlargeRing),
+    ring: convertRing(ring),
+    holes: holes.map(convertRing),
     isConvex,
-    printRing: printRing && enlargeRing(printRing),
+    printRing: printRing && convertRing(printRing),
   };
 }
 
@@ -23,14 +23,14 @@ function enlargeRegion({ ring, holes, isConvex, printRing }, scale) {
 function createPhotoReader(cv, { image, regions, evidence, scale }) {
   const ringBounds = getUnionBox(regions.map(({ ring }) => getBoundingBox(ring)));
   const box = intersectBoxes(
-    padBox(roundBox(ringBounds), TRACING_REACH_PIXELS),
+    padBox(roundBox(ringBounds), TRACING_MARGIN_PIXELS),
     getFrameBox(image),
   );
   return {
     scale: Math.min(scale.x, scale.y),
     readProfile: createProfileReader(cv, image, box, evidence),
     readColor: evidence.readColor,
-    shrinkRay: ({ point, normal }) => ({
+    convertToWorkingRay: ({ point, normal }) => ({
       point: { x: point.x * scale.x, y: point.y * scale.y },
       normal,
     }),
@@ -64,14 +64,14 @@ export function detectOutlines(cv, image, { region, checkpoint }) {
       x: evidence.width / searchImage.width,
       y: evidence.height / searchImage.height,
     };
-    const regions = coarseRegions.map((coarseRegion) => enlargeRegion(coarseRegion, scale));
-    const photo = createPhotoReader(cv, { image: searchImage, regions, evidence, scale });
+    const regions = coarseRegions.map((coarseRegion) => convertRegionToPhoto(coarseRegion, scale));
+    const photoReader = createPhotoReader(cv, { image: searchImage, regions, evidence, scale });
     const positionRing = (ring) => moveToPhoto(ring, region ?? image);
 
     const detections = [];
     for (const magnetRegion of regions) {
       await checkpoint();
-      const magnet = await traceMagnet(magnetRegion, photo, checkpoint);
+      const magnet = await traceMagnet(magnetRegion, photoReader, checkpoint);
       detections.push({
         outline: positionRing(magnet.outline),
         holes: magnet.holes.map(positionRing),

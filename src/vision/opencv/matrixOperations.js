@@ -6,7 +6,9 @@ const FILLED_THICKNESS = -1;
 export function createMatrix(context, { width, height, channelCount = 1, depth }, values) {
   const shape = { width, height, channelCount, depth };
   if (values.length !== width * height * channelCount) {
-    throw new RangeError(`${values.length} values do not fill ${width}×${height}×${channelCount}`);
+    throw new RangeError(
+      `values.length must be ${width} × ${height} × ${channelCount}, received ${values.length}`,
+    );
   }
   const handle = context.backend.createMatrix(shape, new ARRAY_TYPES[depth](values));
   return { handle: context.trackHandle(handle), ...shape };

@@ -54,7 +54,7 @@ function getMaxViewingAngle(points, { slopeX, slopeY, focalLength35mm }, photoSi
 }
 
 /**
- * Like getPhotoToPlane, but leaves the perspective alone when `pose` is null or when `points` are
+ * Like getPhotoToPlane, but corrects no perspective when `pose` is null or when `points` are
  * near or beyond its horizon, where they cannot belong to the plane.
  */
 export function getSafePhotoToPlane(pose, photoSize, points) {

@@ -62,7 +62,7 @@ function isStretchedCircle(outline, photoToPlane) {
 }
 
 /** One quad alone may be a trapezoid seen from the front, which a round neighbour reveals. */
-function isTrustworthy(photoToPlane, quads, shapes) {
+function isReliablePose(photoToPlane, quads, shapes) {
   const rectangleCount = countRectangles(quads, photoToPlane);
   return rectangleCount === 1
     ? !shapes.some(({ outline }) => isStretchedCircle(outline, photoToPlane))
@@ -71,7 +71,7 @@ function isTrustworthy(photoToPlane, quads, shapes) {
 
 /**
  * Finds the one pose of the surface that turns the most quads of `shapes`, each `{ outline, quad }`,
- * into rectangles. Resolves to null without a trustworthy cue: the perspective is then left alone.
+ * into rectangles. Resolves to null without a reliable cue: the perspective is then not corrected.
  */
 export async function estimatePlanePose(shapes, photo, checkpoint) {
   const allQuads = shapes.map(({ quad }) => quad).filter(Boolean);
@@ -89,5 +89,5 @@ export async function estimatePlanePose(shapes, photo, checkpoint) {
     const withoutExif = await findBestPose({ ...problem, prior: UNKNOWN_CAMERA_PRIOR }, checkpoint);
     best = withoutExif.cost + WRONG_EXIF_COST < best.cost ? withoutExif : best;
   }
-  return isTrustworthy(getPhotoToPlane(best.pose, photo), quads, shapes) ? best.pose : null;
+  return isReliablePose(getPhotoToPlane(best.pose, photo), quads, shapes) ? best.pose : null;
 }

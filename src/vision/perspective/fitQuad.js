@@ -111,7 +111,7 @@ function hasEvenSides(sides, size) {
  * One uneven side may be a flaw in the outline. Two mean a sculpted shape, whose straight sides
  * need not be at right angles either.
  */
-function shareAngleError(sides) {
+function raiseAngleErrors(sides) {
   const secondLargest = sortBy(sides, "angleError")[2].angleError;
   return sides.map((side) => ({ ...side, angleError: Math.max(side.angleError, secondLargest) }));
 }
@@ -140,5 +140,5 @@ export function fitQuad(outline, photoSize) {
     quad !== null &&
     hasEvenSides(quad.sides, size) &&
     Math.abs(area / getPolygonArea(quad.corners) - 1) < MAX_AREA_MISMATCH;
-  return explainsOutline ? { ...quad, sides: shareAngleError(quad.sides) } : null;
+  return explainsOutline ? { ...quad, sides: raiseAngleErrors(quad.sides) } : null;
 }

@@ -15,7 +15,7 @@ import { getSnapTolerance, snapToEllipse, snapToRoundedRectangle } from "./snapO
 // edge and noise. One that exceeds it by more has a wavy edge or an ornament, which must be kept.
 const MAX_EDGE_NOISE_RATIO = 0.006;
 
-function addLevelling(photoToPlane, rotation) {
+function addLevelingRotation(photoToPlane, rotation) {
   return chainHomographies(photoToPlane, createRotation(-wrapAngle(rotation, Math.PI / 2)));
 }
 
@@ -40,7 +40,7 @@ function trimEdgeNoise(bounds, sideBounds) {
 }
 
 function levelRectangle({ outline, quad }, photoToPlane) {
-  const photoToLevel = addLevelling(
+  const photoToLevel = addLevelingRotation(
     photoToPlane,
     compareWithRectangle(quad, photoToPlane).rotation,
   );
@@ -58,7 +58,7 @@ function levelRectangle({ outline, quad }, photoToPlane) {
 function levelOtherShape({ outline }, photoToPlane, hasPose) {
   const snappedOutline = snapToEllipse(outline, getSnapTolerance(outline));
   const rotation = getShapeRotation(transformPoints(photoToPlane, snappedOutline), hasPose);
-  const photoToLevel = addLevelling(photoToPlane, rotation);
+  const photoToLevel = addLevelingRotation(photoToPlane, rotation);
   const levelOutline = transformPoints(photoToLevel, snappedOutline);
   return { photoToLevel, levelOutline, bounds: getBoundingBox(levelOutline) };
 }

@@ -46,7 +46,7 @@ test("a rectangle corrects its round and irregular neighbours", () =>
     expect(distortion).toBeLessThan(0.015);
   }));
 
-test("two trapezoids do not outvote one rectangle", () =>
+test("two trapezoids do not bias the pose of one rectangle", () =>
   checkEveryView(
     { magnets: listShapes("trapezoid", "rectangle", "trapezoid") },
     ({ distortion }) => {
@@ -146,7 +146,7 @@ test.each(["oval", "trapezoid"])("the %s beside a rectangle is levelled too", as
   expect(frames[1].aspectRatio).toBeCloseTo(1.5, 1);
 });
 
-test("an arch, with its three straight sides, is never made worse", async () => {
+test("correction never increases the distortion of an arch with three straight sides", async () => {
   const top = createArc(0.5, Math.PI, Math.PI).map((point) => addPoints(point, { x: 0.5, y: 0.5 }));
   const arch = [...top, ...createPoints(1, 1.4, 0, 1.4)];
   const property = fc.asyncProperty(anyView, async (view) => {

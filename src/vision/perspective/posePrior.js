@@ -22,7 +22,7 @@ export const UNKNOWN_CAMERA_PRIOR = {
   logFocalError: UNKNOWN_LOG_FOCAL_ERROR,
 };
 
-/** `focalLength35mm` comes from EXIF, where it may be missing, zero or nonsense. */
+/** `focalLength35mm` comes from EXIF, where it may be missing, zero or out of range. */
 export function getCameraPrior(focalLength35mm) {
   if (!(focalLength35mm >= MIN_FOCAL_LENGTH_35MM && focalLength35mm <= MAX_FOCAL_LENGTH_35MM)) {
     return UNKNOWN_CAMERA_PRIOR;

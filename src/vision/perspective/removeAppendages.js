@@ -5,14 +5,14 @@ import { getPerimeter, getPolygonArea } from "@/utils/geometry/polygon";
 // A fraction of the outline's size, the square root of its area.
 const MAX_NECK_RATIO = 0.15;
 
-// The way round an appendage, in neck widths. Round a right-angled corner it is at most √2.
-const MIN_DETOUR_RATIO = 2.5;
+// An appendage's arc length, in neck widths. Around a right-angled corner it is at most √2.
+const MIN_ARC_TO_NECK_RATIO = 2.5;
 
-/** Drops the equally spaced `samples` that go round a tassel, a loop or a narrow slot. */
+/** Drops the equally spaced `samples` that lie on a tassel, a loop or a narrow slot. */
 export function removeAppendages(samples) {
   const spacing = getPerimeter(samples) / samples.length;
   const neckWidth = MAX_NECK_RATIO * Math.sqrt(getPolygonArea(samples));
-  const minStep = (MIN_DETOUR_RATIO * neckWidth) / spacing;
+  const minStep = (MIN_ARC_TO_NECK_RATIO * neckWidth) / spacing;
   const repeatedSamples = samples.concat(samples, samples);
 
   /** The number of samples to the far side of a neck that starts at `index`, or 1 without one. */

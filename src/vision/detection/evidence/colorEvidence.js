@@ -18,9 +18,12 @@ function getShadedDistance(cv, residual, darkness, { litWhitening, chromaWhiteni
 
   const [[brightnessGain]] = litWhitening;
   const darkGain = Math.min(brightnessGain, 1 / MIN_SHADOW_DEVIATION);
-  const tooDark = cv.scaleValues(darkness, darkGain, -darkGain * MAX_SHADOW_DARKNESS);
-  const tooBright = cv.scaleValues(darkness, -brightnessGain);
-  return cv.addMatrices(chroma, cv.getMaximum(cv.getMaximum(tooBright, tooDark), zero));
+  const excessDarkness = cv.scaleValues(darkness, darkGain, -darkGain * MAX_SHADOW_DARKNESS);
+  const excessBrightness = cv.scaleValues(darkness, -brightnessGain);
+  return cv.addMatrices(
+    chroma,
+    cv.getMaximum(cv.getMaximum(excessBrightness, excessDarkness), zero),
+  );
 }
 
 /**

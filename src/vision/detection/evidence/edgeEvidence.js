@@ -7,7 +7,7 @@ import { getWhitening, trimOutliers } from "./whitening";
 // The noise floor of each channel's gradient: a part in log colour and a part in 8-bit levels.
 const MIN_DEVIATIONS = [0.002, 0.002, 0.002];
 const MIN_DEVIATIONS_LEVELS = [0.2, 0.35, 0.35];
-// However busy the surface, a large step in brightness remains an edge.
+// However strong the surface's texture, a large step in brightness remains an edge.
 const MAX_BRIGHTNESS_DEVIATION = 0.04;
 const MAX_GRAIN_TO_MEDIAN_RATIO = 4;
 const ISOTROPIC_GRAIN_TO_MEDIAN_RATIO = 0.4;
@@ -95,12 +95,12 @@ export function getEdgeEvidence(cv, workingImage, bounds, checkpoint) {
   });
 }
 
-/** Weakens `edge` where even the calmest nearby spot is busier than the measured surface. */
+/** Attenuates `edge` where its local minimum exceeds TYPICAL_TEXTURE_DEVIATIONS. */
 export function discountLocalTexture(cv, edge) {
   return cv.runInScope(() => {
     const cells = cv.resizeMatrix(edge, scaleSize(edge, LOCAL_TEXTURE_SCALE), "area");
-    const calmest = cv.applyMorphology(cells, "erode", LOCAL_TEXTURE_RADIUS_CELLS, "square");
-    const ratio = cv.scaleValues(calmest, 1 / TYPICAL_TEXTURE_DEVIATIONS);
+    const localMinimum = cv.applyMorphology(cells, "erode", LOCAL_TEXTURE_RADIUS_CELLS, "square");
+    const ratio = cv.scaleValues(localMinimum, 1 / TYPICAL_TEXTURE_DEVIATIONS);
     const divisor = cv.getMinimum(
       cv.getMaximum(ratio, cv.createFilledMatrix(ratio, 1)),
       cv.createFilledMatrix(ratio, MAX_TEXTURE_DIVISOR),

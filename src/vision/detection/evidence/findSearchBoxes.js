@@ -4,7 +4,7 @@ import uniqWith from "lodash/uniqWith";
 import { getFrameBox, getOverlapFraction, intersectBoxes, padBox, scaleBox } from "../box";
 import { CELL_PIXELS } from "./workingImage";
 
-// The edge threshold follows the frame: faint lines count on a plain door, but not on marble.
+// The edge threshold follows the frame: weak lines count on a plain door, but not on marble.
 const EDGE_THRESHOLD = { frameRatio: 3.5, minDeviations: 1.5, maxDeviations: 4 };
 const STRONG_EDGE_DEVIATIONS = 12;
 const MIN_COLOR_DEVIATIONS = 3;
@@ -19,7 +19,7 @@ function getEdgeThreshold(cv, edge, frameMask) {
   return clamp(frameRatio * frameMean, minDeviations, maxDeviations);
 }
 
-/** A faint line counts only where it encloses something, which grain and veins rarely do. */
+/** A weak line counts only where it encloses something, which grain and veins rarely do. */
 function findCellMask(cv, { coarseEdge, frameMask, cellColor }) {
   const findEdgeCells = (threshold) => {
     const edgeMask = cv.compareValues(coarseEdge, ">", threshold);
@@ -29,8 +29,8 @@ function findCellMask(cv, { coarseEdge, frameMask, cellColor }) {
     findEdgeCells(STRONG_EDGE_DEVIATIONS),
     cv.compareValues(cellColor, ">", MIN_COLOR_DEVIATIONS),
   );
-  const faintMask = findEdgeCells(getEdgeThreshold(cv, coarseEdge, frameMask));
-  const enclosedMask = cv.fillHoles(cv.getMaximum(faintMask, strongMask));
+  const weakMask = findEdgeCells(getEdgeThreshold(cv, coarseEdge, frameMask));
+  const enclosedMask = cv.fillHoles(cv.getMaximum(weakMask, strongMask));
   return cv.getMaximum(cv.applyMorphology(enclosedMask, "open", 1, "square"), strongMask);
 }
 

@@ -5,7 +5,7 @@ import { createFrameMask, sampleColors, scaleSize } from "./sampling";
 export const CELL_PIXELS = 8;
 const MAX_WORKING_EDGE_PIXELS = 640;
 const MIN_WORKING_EDGE_PIXELS = 32;
-// The band along the frame is the first guess at the surface.
+// The band along the frame is the initial estimate of the surface.
 const FRAME_BAND_RATIO = 0.05;
 const COARSE_SCALE = 1 / 4;
 
@@ -17,7 +17,7 @@ function getWorkingSize({ width, height }) {
   return { width: scaleEdge(width), height: scaleEdge(height) };
 }
 
-function shrinkImage(cv, image, size) {
+function downsampleImage(cv, image, size) {
   return cv.runInScope(() =>
     cv.resizeMatrix(cv.resizeMatrix(image, scaleSize(size, 2), "nearest"), size, "area"),
   );
@@ -27,7 +27,7 @@ function shrinkImage(cv, image, size) {
 export function createWorkingImage(cv, image) {
   return cv.runInScope(() => {
     const size = getWorkingSize(image);
-    const rgbImage = shrinkImage(cv, image, size);
+    const rgbImage = downsampleImage(cv, image, size);
     const frameMask = createFrameMask(cv, size, FRAME_BAND_RATIO);
     const { logTables, levelStep } = createColorSpace(sampleColors(cv, rgbImage, frameMask));
     return {

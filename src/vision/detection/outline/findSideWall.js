@@ -85,7 +85,7 @@ function getBackSupport(probes, { direction, width }) {
 }
 
 /** A wall is plain, and either thin, the face's own colour in shade, or much darker than it. */
-function isCredibleWall(wall, probes, size) {
+function isPlausibleWall(wall, probes, size) {
   const { width, inliers, support } = wall;
   const backRatio = getBackSupport(probes, wall) / support;
   const plainFraction = getFraction(
@@ -117,5 +117,5 @@ export function findSideWall(rays, readProfile) {
     fitWall(probes, rotatePoint({ x: 1, y: 0 }, (2 * Math.PI * index) / DIRECTION_COUNT)),
   );
   const wall = maxBy(walls, "support");
-  return isCredibleWall(wall, probes, size) ? wall : null;
+  return isPlausibleWall(wall, probes, size) ? wall : null;
 }

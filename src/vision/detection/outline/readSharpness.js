@@ -3,8 +3,8 @@ const FLANK_PIXELS = 3;
 const RINGING_RATIO = 0.1;
 
 /**
- * Returns the `edges` along `ray` and their `sharpnesses`: near 1 on the crest of a crisp edge,
- * however faint, and near 0 on a shadow's slope or below `noiseDeviations`.
+ * Returns the `edges` along `ray` and their `sharpnesses`: near 1 at the peak of a sharp edge,
+ * however weak, and near 0 on a shadow's slope or below `noiseDeviations`.
  */
 export function readSharpness(readProfile, ray, { firstOffset, lastOffset, noiseDeviations }) {
   const { edges } = readProfile(ray, firstOffset - FLANK_PIXELS, lastOffset + FLANK_PIXELS);

@@ -5,7 +5,7 @@ const RAY_LAYOUT = { spacingPixels: 5, maxRayCount: 270, smoothingCount: 1 };
 const SEARCH = { firstOffset: -14, lastOffset: 5, noiseDeviations: 10 };
 const EDGE_WIDTH_PIXELS = 3;
 
-// Scores are in units of sharpness, where a crisp edge is worth 1.
+// Scores are in units of sharpness, where a sharp edge is worth 1.
 const STRENGTH_WEIGHT = 0.3;
 const HALF_STRENGTH_DEVIATIONS = 40;
 const CROSSED_EDGE_PENALTY = 0.7;
@@ -21,8 +21,8 @@ const MAGNET_TO_INNER_COLOR_RATIO = 0.2;
 const COLOR_BLEED_WORKING_PIXELS = 1.5;
 
 /** The outermost offset inside the ring that has a magnet's colour. */
-function findColorOffset(ray, { readColor, shrinkRay, scale }) {
-  const workingRay = shrinkRay(ray);
+function findColorOffset(ray, { readColor, convertToWorkingRay, scale }) {
+  const workingRay = convertToWorkingRay(ray);
   const innerColor = readColor(workingRay, SEARCH.firstOffset * scale);
   const minColor = Math.max(MAGNET_COLOR_DEVIATIONS, MAGNET_TO_INNER_COLOR_RATIO * innerColor);
   for (let offset = -2; offset >= SEARCH.firstOffset; offset -= 1) {
@@ -32,10 +32,10 @@ function findColorOffset(ray, { readColor, shrinkRay, scale }) {
   return -Infinity;
 }
 
-/** Scores each offset as the outermost crisp edge: one with no edge or magnet colour outside it. */
-function scoreOffsets(ray, photo) {
-  const { edges, sharpnesses } = readSharpness(photo.readProfile, ray, SEARCH);
-  const colorOffset = findColorOffset(ray, photo);
+/** Scores each offset as the outermost sharp edge: one with no edge or magnet colour outside it. */
+function scoreOffsets(ray, photoReader) {
+  const { edges, sharpnesses } = readSharpness(photoReader.readProfile, ray, SEARCH);
+  const colorOffset = findColorOffset(ray, photoReader);
   const scores = new Array(edges.length);
   let crossedSharpness = MIN_CROSSED_SHARPNESS;
   for (let index = edges.length - 1; index >= 0; index -= 1) {
@@ -55,8 +55,8 @@ function scoreOffsets(ray, photo) {
 }
 
 /** Moves a coarse `ring` off any shadow and onto the magnet's outer edge. */
-export function snapToSilhouette(ring, photo) {
+export function snapToSilhouette(ring, photoReader) {
   const rays = createRays(ring, RAY_LAYOUT);
-  const scoreRows = rays.map((ray) => scoreOffsets(ray, photo));
+  const scoreRows = rays.map((ray) => scoreOffsets(ray, photoReader));
   return snapRing(rays, scoreRows, SEARCH.firstOffset, STEP_PENALTY);
 }

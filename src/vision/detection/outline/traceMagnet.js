@@ -1,5 +1,5 @@
 import { smoothRing } from "../ring";
-import { addPaleBorder } from "./addPaleBorder";
+import { addLowContrastBorder } from "./addLowContrastBorder";
 import { closeConcavities } from "./closeConcavities";
 import { removeSideWall } from "./removeSideWall";
 import { snapToNearestEdge } from "./snapToNearestEdge";
@@ -9,20 +9,20 @@ const FINAL_SNAP = {
   spacingPixels: 3,
   maxRayCount: 600,
   smoothingCount: 1,
-  reachPixels: 2,
+  searchRadiusPixels: 2,
   stepPenalty: 0.2,
 };
-const HOLE_SNAP = { ...FINAL_SNAP, smoothingCount: 2, reachPixels: 6 };
+const HOLE_SNAP = { ...FINAL_SNAP, smoothingCount: 2, searchRadiusPixels: 6 };
 
 /** Refines the coarse rings of `region`, in photo pixels, to the `outline` and `holes` of its face. */
-export async function traceMagnet(region, photo, checkpoint) {
-  const { readProfile } = photo;
-  const visibleSilhouette = snapToSilhouette(region.ring, photo);
+export async function traceMagnet(region, photoReader, checkpoint) {
+  const { readProfile } = photoReader;
+  const visibleSilhouette = snapToSilhouette(region.ring, photoReader);
   await checkpoint();
   const closedSilhouette = closeConcavities(visibleSilhouette, readProfile);
   await checkpoint();
   const silhouette = region.isConvex
-    ? addPaleBorder(closedSilhouette, region.printRing, photo)
+    ? addLowContrastBorder(closedSilhouette, region.printRing, photoReader)
     : closedSilhouette;
   await checkpoint();
   const face = removeSideWall(silhouette, readProfile);

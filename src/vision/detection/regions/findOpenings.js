@@ -107,7 +107,7 @@ function findOpeningContours(cv, region, crop, evidence) {
 
 /**
  * Finds where the surface shows through `region`. Returns its `holes`, and its `ring` less the
- * openings that reach the outside through a narrow mouth.
+ * openings that reach the outside through a narrow gap.
  */
 export function findOpenings(cv, region, evidence) {
   return cv.runInScope(() => {
@@ -116,13 +116,16 @@ export function findOpenings(cv, region, evidence) {
     const holes = contours.map((contour) => convertContourToRing(contour, crop));
     if (holes.length === 0) return { ring: region.ring, holes };
 
-    const reach = cv.applyMorphology(
+    const dilatedOpenings = cv.applyMorphology(
       cv.fillPolygons(crop, contours),
       "dilate",
       OUTLINE_MARGIN_PIXELS + 1,
       "square",
     );
-    const remainder = cv.subtractMatrices(crop.regionMask, cv.getMinimum(reach, crop.surfaceMask));
+    const remainder = cv.subtractMatrices(
+      crop.regionMask,
+      cv.getMinimum(dilatedOpenings, crop.surfaceMask),
+    );
     const ring = convertContourToRing(maxBy(cv.findContours(remainder), "length") ?? [], crop);
     if (getPolygonArea(ring) < MIN_REMAINING_AREA_FRACTION * region.area)
       return { ring: region.ring, holes };

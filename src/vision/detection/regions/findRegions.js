@@ -13,7 +13,7 @@ const MIN_ENCLOSURE_FRACTION = 0.01;
 const MIN_PRINT_SOLIDITY = 0.7;
 const CONVEX_SOLIDITY = 0.9;
 
-/** The coloured part inside `region`, which may have a pale border around it. */
+/** The coloured part inside `region`, which may have a low-contrast border around it. */
 function findPrint(region, prints) {
   const innerPrints = prints.filter(
     (print) =>

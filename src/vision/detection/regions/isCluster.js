@@ -12,7 +12,7 @@ const IRREGULAR_CLUSTER = { coverage: 0.8, solidityGain: 0.04, isolationGain: -0
 const CONVEX_CLUSTER = { coverage: 0.55, solidity: 0.9, solidityGain: 0.08, isolationGain: -0.1 };
 const ALIGNED_CLUSTER = { coverage: 0.85, solidity: 0.96, isolationGain: -0.25 };
 const GAP_PROBE_COUNT = 24;
-const GAP_REACH_PIXELS = 10;
+const GAP_PROBE_DISTANCE_PIXELS = 10;
 const MIN_GAP_DARKNESS = 0.06;
 
 /** A gap between magnets lies in shade, unlike a pale line printed across one magnet. */
@@ -20,7 +20,7 @@ function hasShadedGap({ ring }, { polygon }, { readDarkness }) {
   const gapRays = getSpreadIndexes(ring, GAP_PROBE_COUNT)
     .map((index) => getRay(ring, index, 3))
     .filter(({ point, normal }) =>
-      isPointInPolygon(offsetPoint(point, normal, GAP_REACH_PIXELS), polygon),
+      isPointInPolygon(offsetPoint(point, normal, GAP_PROBE_DISTANCE_PIXELS), polygon),
     );
   return getMedian(gapRays.map((ray) => readDarkness(ray, 1))) > MIN_GAP_DARKNESS;
 }

@@ -11,8 +11,8 @@ function joinHole(ring, hole) {
     holeIndexes.map((holeIndex) => [ringIndex, holeIndex]),
   );
   const [ringIndex, holeIndex] = minBy(links, ([from, to]) => getDistance(ring[from], hole[to]));
-  const detour = [...hole.slice(holeIndex), ...hole.slice(0, holeIndex + 1)].reverse();
-  return [...ring.slice(0, ringIndex + 1), ...detour, ...ring.slice(ringIndex)];
+  const holePath = [...hole.slice(holeIndex), ...hole.slice(0, holeIndex + 1)].reverse();
+  return [...ring.slice(0, ringIndex + 1), ...holePath, ...ring.slice(ringIndex)];
 }
 
 /** Returns one ring that also runs around each of `holes`, through a slit at the thinnest part. */

@@ -49,7 +49,7 @@ export function isPlausibleMagnet(region, size) {
   );
 }
 
-/** Holds the regions that are small, in the photo or beside the others, to a higher standard. */
+/** A region that is small, relative to the photo or to the largest, must meet MINOR_MAGNET. */
 export function removeClutter(regions, { width, height }) {
   const largestArea = Math.max(...regions.map(({ area }) => area));
   const minorArea = Math.max(

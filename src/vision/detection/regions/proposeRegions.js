@@ -8,13 +8,13 @@ import { getNetArea, isPartOf, selectRegions } from "./selectRegions";
 
 // Colour alone ignores shadows and keeps thin parts.
 const COLOR_LEVEL = { minColor: 4, openingRadius: 1 };
-// Faint edges alone find white on white.
-const FAINT_LEVEL = { minEdge: 4, gapRadius: 2, openingRadius: 2 };
+// Weak edges alone find white on white.
+const WEAK_EDGE_LEVEL = { minEdge: 4, gapRadius: 2, openingRadius: 2 };
 // High thresholds separate neighbours.
 const STRICT_LEVEL = { minEdge: 18, minColor: 14, openingRadius: 1 };
-// These run only where the three levels above are not decisive.
+// These run only where the three levels above are inconsistent.
 const INTERMEDIATE_LEVELS = [
-  // Clear edges alone work under glare, in deep shade and on a second surface.
+  // Strong edges alone work under glare, in deep shade and on a second surface.
   { minEdge: 8, gapRadius: 1, openingRadius: 2 },
   // A wide opening detaches grain, seams and grout lines.
   { minEdge: 5, minColor: 3, openingRadius: 6 },
@@ -23,8 +23,8 @@ const INTERMEDIATE_LEVELS = [
   { minColor: 9, openingRadius: 4 },
 ];
 
-const MIN_AGREED_SUPPORT = 0.95;
-const MAX_AGREED_OFFSET_PIXELS = 2;
+const MIN_CONSISTENT_SUPPORT = 0.95;
+const MAX_CONSISTENT_OFFSET_PIXELS = 2;
 
 /** Whether `ring` reaches a side of `box` that is not the frame, as part of a neighbour does. */
 function isClipped(ring, box, { width, height }) {
@@ -37,21 +37,23 @@ function isClipped(ring, box, { width, height }) {
 
 function isSameRegion(first, second) {
   const meanOffset = Math.abs(getNetArea(first) - getNetArea(second)) / first.perimeter;
-  return meanOffset < MAX_AGREED_OFFSET_PIXELS && isPartOf(first, second);
+  return meanOffset < MAX_CONSISTENT_OFFSET_PIXELS && isPartOf(first, second);
 }
 
-/** Whether COLOR_LEVEL and STRICT_LEVEL found the same regions, and FAINT_LEVEL no better ones. */
-function areDecisive(proposals, evidence) {
-  const clearRegions = proposals.filter(({ level }) => level !== FAINT_LEVEL);
+/** Whether COLOR_LEVEL and STRICT_LEVEL found equal regions, and WEAK_EDGE_LEVEL none better. */
+function areLevelsConsistent(proposals, evidence) {
+  const strongRegions = proposals.filter(({ level }) => level !== WEAK_EDGE_LEVEL);
   const isFoundAt = (level, region) =>
-    clearRegions.some(
+    strongRegions.some(
       (other) =>
-        other.level === level && other.support > MIN_AGREED_SUPPORT && isSameRegion(region, other),
+        other.level === level &&
+        other.support > MIN_CONSISTENT_SUPPORT &&
+        isSameRegion(region, other),
     );
   const isConfirmed = (region) => isFoundAt(COLOR_LEVEL, region) && isFoundAt(STRICT_LEVEL, region);
   const plausibleRegions = proposals.filter((region) => isPlausibleMagnet(region, evidence));
   return (
-    clearRegions.every((region) => region.frameFraction === 0 && isConfirmed(region)) &&
+    strongRegions.every((region) => region.frameFraction === 0 && isConfirmed(region)) &&
     selectRegions(plausibleRegions, evidence).every(isConfirmed)
   );
 }
@@ -72,8 +74,8 @@ async function proposeInBox(cv, box, evidence, checkpoint) {
     return regions.filter((region) => hasMagnetSize(region, evidence));
   };
 
-  const proposals = await proposeAtLevels([COLOR_LEVEL, FAINT_LEVEL, STRICT_LEVEL]);
-  return areDecisive(proposals, evidence)
+  const proposals = await proposeAtLevels([COLOR_LEVEL, WEAK_EDGE_LEVEL, STRICT_LEVEL]);
+  return areLevelsConsistent(proposals, evidence)
     ? proposals
     : [...proposals, ...(await proposeAtLevels(INTERMEDIATE_LEVELS))];
 }

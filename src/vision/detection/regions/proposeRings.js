@@ -5,7 +5,7 @@ const FLANK_DEPTH_PIXELS = 2;
 const BOX_CORNER_LEVELS = 12;
 const MIN_CONTOUR_POINT_COUNT = 60;
 
-/** The pixels on the crest of an edge, as opposed to its flanks. */
+/** A mask of the pixels where `edge` exceeds its local mean, which excludes an edge's flanks. */
 export function findRidges(cv, edge) {
   return cv.runInScope(() => {
     const localMean = cv.applyBoxBlur(edge, RIDGE_WINDOW_PIXELS);

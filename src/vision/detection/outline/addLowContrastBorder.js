@@ -8,7 +8,7 @@ import { createRays, snapRing } from "./snapRing";
 import { snapToNearestEdge } from "./snapToNearestEdge";
 
 const RAY_LAYOUT = { spacingPixels: 6, maxRayCount: 160, smoothingCount: 1 };
-const PRINT_SNAP = { ...RAY_LAYOUT, reachPixels: 5, stepPenalty: 0.6 };
+const PRINT_SNAP = { ...RAY_LAYOUT, searchRadiusPixels: 5, stepPenalty: 0.6 };
 const PROBE_COUNT = 40;
 const MIN_WIDTH_PIXELS = 5;
 const MAX_WIDTH_PIXELS = 70;
@@ -36,25 +36,25 @@ function readRow(ray, readProfile, { firstOffset, lastOffset }) {
   return readSharpness(readProfile, ray, span).sharpnesses;
 }
 
-function hasCrispEdge(sharpnesses) {
+function hasSharpEdge(sharpnesses) {
   return Math.max(...sharpnesses) > MIN_SHARPNESS;
 }
 
-/** The sharpnesses along some of `rays`, or null as soon as too many cross no crisp edge. */
+/** The sharpnesses along some of `rays`, or null as soon as too many cross no sharp edge. */
 function readProbeRows(rays, readProfile, offsets) {
   const indexes = getSpreadIndexes(rays, PROBE_COUNT);
   const rows = [];
   let missCount = 0;
   for (const index of indexes) {
     const row = readRow(rays[index], readProfile, offsets);
-    if (!hasCrispEdge(row)) missCount += 1;
+    if (!hasSharpEdge(row)) missCount += 1;
     if (missCount > (1 - MIN_SUPPORT) * indexes.length) return null;
     rows.push(row);
   }
   return rows;
 }
 
-/** Returns the range of offsets in which most `rays` cross a crisp edge, or null. */
+/** Returns the range of offsets in which most `rays` cross a sharp edge, or null. */
 function findBorderOffsets(rays, readProfile, maxWidth) {
   const searchOffsets = { firstOffset: MIN_WIDTH_PIXELS, lastOffset: maxWidth };
   const rows = readProbeRows(rays, readProfile, searchOffsets);
@@ -65,14 +65,14 @@ function findBorderOffsets(rays, readProfile, maxWidth) {
   const tolerance = Math.round(1 + WIDTH_TOLERANCE_RATIO * (MIN_WIDTH_PIXELS + peak));
   const first = Math.max(0, peak - tolerance);
   const last = peak + tolerance;
-  const support = getFraction(rows, (row) => hasCrispEdge(row.slice(first, last + 1)));
+  const support = getFraction(rows, (row) => hasSharpEdge(row.slice(first, last + 1)));
   const minTotal = MIN_PEAK_TO_MEDIAN_RATIO * getMedian(totals) + MIN_PEAK_SHARPNESS * rows.length;
   if (support < MIN_SUPPORT || totals[peak] < minTotal) return null;
   return { firstOffset: MIN_WIDTH_PIXELS + first, lastOffset: MIN_WIDTH_PIXELS + last };
 }
 
 /** Returns the outer ring of a border of even width around `innerRing`, or null. */
-function findBorder(innerRing, { readProfile, readColor, shrinkRay, scale }) {
+function findBorder(innerRing, { readProfile, readColor, convertToWorkingRay, scale }) {
   const rays = createRays(innerRing, RAY_LAYOUT);
   const widthLimit = MIN_WIDTH_PIXELS + MAX_WIDTH_RATIO * Math.sqrt(getPolygonArea(innerRing));
   const offsets = findBorderOffsets(
@@ -84,7 +84,7 @@ function findBorder(innerRing, { readProfile, readColor, shrinkRay, scale }) {
 
   const outerOffset = offsets.lastOffset * scale + NEIGHBOR_DEPTH_WORKING_PIXELS;
   const endsAtNeighbor = (ray) =>
-    readColor(shrinkRay(ray), outerOffset) > MIN_NEIGHBOR_COLOR_DEVIATIONS;
+    readColor(convertToWorkingRay(ray), outerOffset) > MIN_NEIGHBOR_COLOR_DEVIATIONS;
   if (getFraction(rays, endsAtNeighbor) > MAX_NEIGHBOR_FRACTION) return null;
   const scoreRows = rays.map((ray) => readRow(ray, readProfile, offsets));
   return snapRing(rays, scoreRows, offsets.firstOffset, STEP_PENALTY);
@@ -100,13 +100,14 @@ function tracePrint(printRing, readProfile) {
  * A border in the surface's own colour is invisible along part of its length, so a convex
  * `silhouette` holds some or none of it. Its even width around `printRing` gives the rest.
  */
-export function addPaleBorder(silhouette, printRing, photo) {
+export function addLowContrastBorder(silhouette, printRing, photoReader) {
   const area = getPolygonArea(silhouette);
-  const holdsPartOfBorder =
+  const containsPartOfBorder =
     printRing && area > MIN_SILHOUETTE_TO_PRINT_RATIO * getPolygonArea(printRing);
   const border =
-    findBorder(silhouette, photo) ??
-    (holdsPartOfBorder && findBorder(tracePrint(printRing, photo.readProfile), photo));
+    findBorder(silhouette, photoReader) ??
+    (containsPartOfBorder &&
+      findBorder(tracePrint(printRing, photoReader.readProfile), photoReader));
   return border && getPolygonArea(border) > MIN_BORDER_TO_SILHOUETTE_RATIO * area
     ? border
     : silhouette;
