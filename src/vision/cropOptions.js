@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MASK_MODES, MAX_STRAIGHTEN_DEGREES } from "@/domain/capture/crop";
 
 const positiveNumber = z.number().positive();
 const poseSchema = z.object({
@@ -11,9 +12,9 @@ const ringSchema = z.custom(
 );
 
 const cropOptionsSchema = z.looseObject({
-  maskMode: z.enum(["outline", "rectangle", "round"]).catch("outline"),
+  maskMode: z.enum(MASK_MODES).catch("outline"),
   quarterTurns: z.int().catch(0),
-  straightenDegrees: z.number().min(-45).max(45).catch(0),
+  straightenDegrees: z.number().min(-MAX_STRAIGHTEN_DEGREES).max(MAX_STRAIGHTEN_DEGREES).catch(0),
   rectifiedAspectRatio: positiveNumber.nullable().catch(null),
   focalLength35mm: positiveNumber.nullable().catch(null),
   /** The outline and its holes, as ringEncoding.js writes them. Empty when none was found. */

@@ -1,4 +1,5 @@
 import { fitSize } from "@/utils/fitSize";
+import { getBorderDistance } from "@/utils/geometry/point";
 import { getBoundingBox } from "@/utils/geometry/polygon";
 
 // A photo point runs from 0 to 1 across the photo. A stage point is in the layout units of the
@@ -59,10 +60,8 @@ export function getZoomedFrame(photo, stageSize, quad) {
 
 /** Whether `frame` shows `quad` large enough, with each corner clear of the stage's edges. */
 export function isQuadInView(photo, stageSize, quad, frame) {
-  const hasMargin = (corner) => {
-    const { x, y } = convertToStagePoint(corner, frame);
-    return Math.min(x, y, stageSize.width - x, stageSize.height - y) >= MIN_HANDLE_MARGIN;
-  };
+  const hasMargin = (corner) =>
+    getBorderDistance(convertToStagePoint(corner, frame), stageSize) >= MIN_HANDLE_MARGIN;
   const zoomGain = getZoomedFrame(photo, stageSize, quad).width / frame.width;
   return zoomGain < MIN_ZOOM_GAIN && quad.every(hasMargin);
 }

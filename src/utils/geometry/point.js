@@ -50,3 +50,8 @@ export function getMeanPoint(points) {
   }
   return { x: sumX / points.length, y: sumY / points.length };
 }
+
+/** The distance of a point from the nearest side of a rectangle at the origin; negative outside. */
+export function getBorderDistance({ x, y }, { width, height }) {
+  return Math.min(x, y, width - x, height - y);
+}

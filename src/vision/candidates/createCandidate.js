@@ -1,4 +1,5 @@
 import range from "lodash/range";
+import { getBorderDistance } from "@/utils/geometry/point";
 import { scaleQuad } from "@/utils/geometry/quad";
 import { frameMagnet } from "../perspective/frameMagnet";
 import { normalizePoints } from "../photoCoordinates";
@@ -9,8 +10,8 @@ const CLIP_SCALES = range(1, 5, 0.02);
 const FRAME_TOLERANCE_PX = 0.5;
 
 /** The smallest factor by which `corners` must shrink to lie inside the photo. */
-function findClipScale(corners, { width, height }) {
-  const isInsidePhoto = ({ x, y }) => Math.min(x, y, width - x, height - y) > -FRAME_TOLERANCE_PX;
+function findClipScale(corners, photoSize) {
+  const isInsidePhoto = (corner) => getBorderDistance(corner, photoSize) > -FRAME_TOLERANCE_PX;
   return CLIP_SCALES.find((scale) => scaleQuad(corners, 1 / scale).every(isInsidePhoto));
 }
 

@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import { getBoundingBox } from "@/utils/geometry/polygon";
 import { getFrameBox, getUnionBox, intersectBoxes, padBox, roundBox } from "./box";
 import { gatherEvidence } from "./evidence/gatherEvidence";
@@ -40,8 +41,8 @@ function createPhotoReader(cv, { image, regions, evidence, scale }) {
 /** Clamps a ring found in the crop `bounds` to that crop, and moves it to the photo's origin. */
 function moveToPhoto(ring, { x: left = 0, y: top = 0, width, height }) {
   return ring.map(({ x, y }) => ({
-    x: left + Math.min(Math.max(x, 0), width),
-    y: top + Math.min(Math.max(y, 0), height),
+    x: left + clamp(x, 0, width),
+    y: top + clamp(y, 0, height),
   }));
 }
 

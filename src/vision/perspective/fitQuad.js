@@ -2,7 +2,12 @@ import maxBy from "lodash/maxBy";
 import range from "lodash/range";
 import sortBy from "lodash/sortBy";
 import { createLine, getLinePosition, intersectLines } from "@/utils/geometry/line";
-import { getCrossProduct, getDistance, getMeanPoint } from "@/utils/geometry/point";
+import {
+  getBorderDistance,
+  getCrossProduct,
+  getDistance,
+  getMeanPoint,
+} from "@/utils/geometry/point";
 import {
   getPolygonArea,
   mapEdges,
@@ -60,10 +65,6 @@ function splitAtCorners(samples) {
     indexes[step % 4] = findApexIndex(samples, indexes[(step + 3) % 4], indexes[(step + 1) % 4]);
   }
   return mapEdges(indexes, (start, end) => getArc(samples, start, end));
-}
-
-function isInsideFrame({ x, y }, { width, height }) {
-  return Math.min(x, y, width - x, height - y) > FRAME_MARGIN_PX;
 }
 
 /** `fitArc(points)` returns a side, which has at least a `line`. */
@@ -132,7 +133,7 @@ export function fitQuad(outline, photoSize) {
 
   // Where the outline follows the border of the photo, it is not an edge of the magnet.
   const arcs = splitAtCorners(samples).map((arc) =>
-    arc.filter((point) => isInsideFrame(point, photoSize)),
+    arc.filter((point) => getBorderDistance(point, photoSize) > FRAME_MARGIN_PX),
   );
   const roughQuad = fitSides(arcs, (arc) => ({ line: findSeedLine(arc) }));
   const quad = roughQuad && fitSides(trimRoundedCorners(arcs, roughQuad.corners, size), fitSide);

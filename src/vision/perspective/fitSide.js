@@ -1,9 +1,10 @@
 import chunk from "lodash/chunk";
+import clamp from "lodash/clamp";
 import meanBy from "lodash/meanBy";
 import minBy from "lodash/minBy";
 import { createLine, fitLine, getLineOffset } from "@/utils/geometry/line";
 import { getDistance } from "@/utils/geometry/point";
-import { getMedian, getQuantile } from "../detection/statistics";
+import { getMedian, getQuantile } from "@/utils/statistics";
 
 // Chords that seed the fit, as fractions of the side. A defect on part of the side misses one.
 const SEED_CHORDS = [
@@ -58,7 +59,7 @@ export function fitSide(points) {
   // Neighbouring offsets are correlated, so the error comes from the means of long segments: a
   // perforated edge averages out, and a bowed one does not.
   const segmentMeans = chunk(offsets, Math.ceil(points.length / SEGMENT_COUNT)).map((segment) =>
-    meanBy(segment, (offset) => Math.max(-2 * roughness, Math.min(offset, 2 * roughness))),
+    meanBy(segment, (offset) => clamp(offset, -2 * roughness, 2 * roughness)),
   );
   const offsetError = Math.sqrt(meanBy(segmentMeans, (offset) => offset ** 2));
   const length = getDistance(points[0], points.at(-1));

@@ -9,7 +9,7 @@ import { invertHomography, transformPoints } from "@/utils/geometry/homography";
 import { addPoints, getDistance, ORIGIN, rotatePoint, scalePoint } from "@/utils/geometry/point";
 import { getPolygonArea, resamplePolygon } from "@/utils/geometry/polygon";
 import { getRectangleCorners } from "@/utils/geometry/quad";
-import { getMedian } from "../detection/statistics";
+import { getMedian } from "@/utils/statistics";
 
 const SAMPLE_COUNT = 120;
 const MIN_INLIER_FRACTION = 0.75;

@@ -1,8 +1,8 @@
 import map from "lodash/map";
-import { getMedian } from "../statistics";
+import { getMedian } from "@/utils/statistics";
 import { getNorm, projectColors } from "./logColor";
 import { sampleColors, scaleSize } from "./sampling";
-import { getWhitening, trimOutliers } from "./whitening";
+import { getWhitening, limitBrightnessDeviation, trimOutliers } from "./whitening";
 
 // The noise floor of each channel's gradient: a part in log colour and a part in 8-bit levels.
 const MIN_DEVIATIONS = [0.002, 0.002, 0.002];
@@ -38,8 +38,8 @@ function getColorWhitening(samples, levelStep) {
   const floors = MIN_DEVIATIONS.map((floor, channel) =>
     Math.hypot(floor, levelStep * MIN_DEVIATIONS_LEVELS[channel]),
   );
-  const [[brightnessGain], ...chromaRows] = getWhitening(trimOutliers(samples, floors), floors);
-  return [[Math.max(brightnessGain, 1 / MAX_BRIGHTNESS_DEVIATION), 0, 0], ...chromaRows];
+  const whitening = getWhitening(trimOutliers(samples, floors), floors);
+  return limitBrightnessDeviation(whitening, MAX_BRIGHTNESS_DEVIATION);
 }
 
 /** The length of a `gradient` after `colorWhitening`, with and without its slowly varying part. */

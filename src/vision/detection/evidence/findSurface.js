@@ -1,7 +1,7 @@
 import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
-import { getFraction } from "../statistics";
+import { getFraction } from "@/utils/statistics";
 import { sampleColors } from "./sampling";
 
 const MAX_EDGE_DEVIATIONS = 4;

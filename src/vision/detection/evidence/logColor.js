@@ -1,6 +1,6 @@
 // In log colour a shadow changes only the first of the three channels.
 import mean from "lodash/mean";
-import { getMedian } from "../statistics";
+import { getMedian } from "@/utils/statistics";
 
 // Added before the logarithm, so that the noise of dark pixels is not amplified.
 const BLACK_OFFSET_LEVELS = 24;

@@ -1,5 +1,5 @@
 import { sampleColors, sampleGrid } from "./sampling";
-import { getWhitening, trimOutliers } from "./whitening";
+import { getWhitening, limitBrightnessDeviation, trimOutliers } from "./whitening";
 
 const MIN_CELL_COVERAGE_LEVEL = 200;
 const WINDOW_SIZES_CELLS = [33, 13, 5];
@@ -42,10 +42,9 @@ export function measureSurfaceTexture(cv, { logImage, levelStep }, surfaceColors
   );
   const floors = MIN_DEVIATIONS.map((floor) => Math.hypot(floor, levelStep));
   const samples = trimOutliers(sampleColors(cv, residual, surfaceMask), floors);
-  const [[brightnessGain], ...chromaRows] = getWhitening(samples, floors);
   const chromaSamples = samples.map((color) => color.slice(1));
   return {
-    litWhitening: [[Math.max(brightnessGain, 1 / MAX_BRIGHTNESS_DEVIATION), 0, 0], ...chromaRows],
+    litWhitening: limitBrightnessDeviation(getWhitening(samples, floors), MAX_BRIGHTNESS_DEVIATION),
     chromaWhitening: getWhitening(chromaSamples, floors.slice(1)).map((row) => [0, ...row]),
   };
 }

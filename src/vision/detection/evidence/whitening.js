@@ -1,4 +1,4 @@
-import { getMedian } from "../statistics";
+import { getMedian } from "@/utils/statistics";
 
 const TRIM_ITERATION_COUNT = 3;
 // In a Gaussian of three dimensions, 99.7% of the squared distances are below 6 times their median.
@@ -51,6 +51,11 @@ export function getWhitening(vectors, minDeviations) {
     rows.push(row.map((value) => value / length));
   });
   return rows;
+}
+
+/** Limits the brightness deviation that a log colour whitening assumes to `maxDeviation`. */
+export function limitBrightnessDeviation([[brightnessGain], ...chromaRows], maxDeviation) {
+  return [[Math.max(brightnessGain, 1 / maxDeviation), 0, 0], ...chromaRows];
 }
 
 /** Removes the zero-mean `colors` that lie far outside the distribution of the majority. */

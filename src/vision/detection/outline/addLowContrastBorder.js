@@ -1,8 +1,8 @@
 import sum from "lodash/sum";
 import unzip from "lodash/unzip";
 import { getPolygonArea } from "@/utils/geometry/polygon";
+import { getMedian, getFraction } from "@/utils/statistics";
 import { getHullIndexes, getSpreadIndexes, resampleRing } from "../ring";
-import { getMedian, getFraction } from "../statistics";
 import { readSharpness } from "./readSharpness";
 import { createRays, snapRing } from "./snapRing";
 import { snapToNearestEdge } from "./snapToNearestEdge";

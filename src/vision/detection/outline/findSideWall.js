@@ -4,8 +4,8 @@ import maxBy from "lodash/maxBy";
 import times from "lodash/times";
 import { rotatePoint } from "@/utils/geometry/point";
 import { getPolygonArea } from "@/utils/geometry/polygon";
+import { getMedian, getQuantile, getFraction } from "@/utils/statistics";
 import { getSpreadIndexes } from "../ring";
-import { getMedian, getQuantile, getFraction } from "../statistics";
 import { getSlope, getTint } from "./createProfileReader";
 
 const PROBE_COUNT = 64;

@@ -1,8 +1,8 @@
 import maxBy from "lodash/maxBy";
 import { subtractPoints } from "@/utils/geometry/point";
 import { getBoundingBox, getPolygonArea, isPointInPolygon } from "@/utils/geometry/polygon";
+import { getQuantile, getFraction } from "@/utils/statistics";
 import { getRay, getSpreadIndexes } from "../ring";
-import { getQuantile, getFraction } from "../statistics";
 import { convertContourToRing } from "./proposeRings";
 
 const MAX_PIXEL_COLOR_DEVIATIONS = 5;

@@ -1,7 +1,8 @@
 import sumBy from "lodash/sumBy";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
+import { getMedian } from "@/utils/statistics";
 import { getRay, getSpreadIndexes, offsetPoint } from "../ring";
-import { getMedian, meetsMinimums } from "../statistics";
+import { meetsMinimums } from "./meetsMinimums";
 
 const MIN_MEMBER_TO_LARGEST_RATIO = 0.12;
 const MIN_MEMBER_SUPPORT = 0.8;

@@ -1,9 +1,14 @@
 import clamp from "lodash/clamp";
 import sum from "lodash/sum";
-import { getDistance, getMeanPoint, subtractPoints } from "@/utils/geometry/point";
+import {
+  getBorderDistance,
+  getDistance,
+  getMeanPoint,
+  subtractPoints,
+} from "@/utils/geometry/point";
 import { getBoundingBox, getPerimeter, getPolygonArea } from "@/utils/geometry/polygon";
+import { getMedian, getQuantile, getFraction } from "@/utils/statistics";
 import { getCyclicItem, getRay, getSolidity, getSpreadIndexes } from "../ring";
-import { getMedian, getQuantile, getFraction } from "../statistics";
 
 const MAX_SAMPLE_COUNT = 64;
 const MIN_SAMPLE_SPACING_PIXELS = 6;
@@ -23,8 +28,8 @@ const MAX_SURFACE_COLOR_DEVIATIONS = 4;
 const CONTENT_DEPTH_COUNT = 7;
 const CONTENT_QUANTILE = 0.85;
 
-function isOnFrame({ x, y }, { width, height }) {
-  return Math.min(x, y, width - x, height - y) < FRAME_MARGIN_PIXELS;
+function isOnFrame(point, size) {
+  return getBorderDistance(point, size) < FRAME_MARGIN_PIXELS;
 }
 
 /** How far the evidence just inside the boundary (negative offsets) exceeds that outside it. */

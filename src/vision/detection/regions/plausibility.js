@@ -1,4 +1,4 @@
-import { meetsMinimums } from "../statistics";
+import { meetsMinimums } from "./meetsMinimums";
 
 const MIN_AREA_RATIO = 0.0012;
 const FRAME_CORNER_PIXELS = 16;

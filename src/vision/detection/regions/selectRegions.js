@@ -2,9 +2,9 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import { getMeanPoint, interpolatePoints } from "@/utils/geometry/point";
 import { isPointInPolygon } from "@/utils/geometry/polygon";
+import { getFraction } from "@/utils/statistics";
 import { getOverlapFraction } from "../box";
 import { getSpreadIndexes } from "../ring";
-import { getFraction } from "../statistics";
 import { isCluster } from "./isCluster";
 
 const SUPPORT_EXPONENT = 4;

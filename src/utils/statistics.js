@@ -10,7 +10,3 @@ export function getMedian(values) {
 export function getFraction(items, predicate) {
   return items.filter(predicate).length / Math.max(items.length, 1);
 }
-
-export function meetsMinimums(measures, minimums) {
-  return Object.keys(minimums).every((name) => measures[name] >= minimums[name]);
-}
