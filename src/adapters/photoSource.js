@@ -109,8 +109,9 @@ export function createPhotoSource(assetStore) {
 
   async function pickPhoto(origin, name) {
     // The system's photo picker needs no permission.
-    const launch = origin === "camera" ? launchCamera() : launchImageLibraryAsync(PICKER_OPTIONS);
-    const result = await launch.catch((error) => {
+    const pendingResult =
+      origin === "camera" ? launchCamera() : launchImageLibraryAsync(PICKER_OPTIONS);
+    const result = await pendingResult.catch((error) => {
       throw convertPickerError(error, origin);
     });
     return importResult(result, name);

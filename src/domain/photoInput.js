@@ -15,7 +15,7 @@ const takenOnSchema = z.iso.date().nullable().catch(null);
 export function requireSupportedSize({ width, height }) {
   const longEdge = Math.max(width, height);
   const shortEdge = Math.min(width, height);
-  const message = `Unsupported image size ${width} x ${height}`;
+  const message = `Unsupported image size: width ${width}, height ${height}`;
   if (!(shortEdge > 0)) {
     throw new AppError("unreadableImage", message);
   }

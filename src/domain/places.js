@@ -7,7 +7,7 @@ import { createQueryMatcher, foldSearchText } from "./search";
 /** Returns one key for every spelling of `place`, and "" when there is no place. */
 export const getPlaceKey = memoize((place) => foldSearchText(place ?? ""));
 
-// A spelling with capitals was typed with more care than one without. Frequency decides the rest.
+// Prefers a mixed-case spelling, then the most frequent one.
 function selectSpelling(magnets) {
   const [{ place: firstSpelling }] = magnets;
   if (magnets.every(({ place }) => place === firstSpelling)) {

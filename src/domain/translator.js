@@ -13,8 +13,12 @@ function createDateFormatter(language, options) {
 
 // Formatting in UTC keeps the day the same when the phone changes time zone while the app runs.
 function createCalendarFormatter(language, options) {
-  const format = createDateFormatter(language, { ...options, year: "numeric", timeZone: "UTC" });
-  return (calendarDate) => format(new Date(calendarDate));
+  const formatDate = createDateFormatter(language, {
+    ...options,
+    year: "numeric",
+    timeZone: "UTC",
+  });
+  return (calendarDate) => formatDate(new Date(calendarDate));
 }
 
 function createTranslator(language) {

@@ -40,9 +40,9 @@ async function applyMigrations(connection) {
  */
 export async function createDatabase(connection) {
   await runInTransaction(connection, applyMigrations);
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   return {
-    runQuery: (operation) => enqueue(() => operation(connection)),
-    runTransaction: (operation) => enqueue(() => runInTransaction(connection, operation)),
+    runQuery: (operation) => enqueueTask(() => operation(connection)),
+    runTransaction: (operation) => enqueueTask(() => runInTransaction(connection, operation)),
   };
 }

@@ -6,7 +6,7 @@ import { getShadowName, getThumbnailName } from "@/domain/assetNames";
 
 /** Thumbnails, shadows and hit masks. A stored hit mask means that all three are ready. */
 export function createDerivativeService({ collection, assetStore, imageProcessor }) {
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
 
   async function renderHitMask(cutoutPath) {
     const { hitMask } = await imageProcessor.renderDerivatives(cutoutPath);
@@ -46,6 +46,6 @@ export function createDerivativeService({ collection, assetStore, imageProcessor
   return {
     renderDerivatives,
     generateDerivatives,
-    generateMissing: () => enqueue(generateMissing),
+    generateMissing: () => enqueueTask(generateMissing),
   };
 }

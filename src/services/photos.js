@@ -3,23 +3,24 @@ import { isFutureDate } from "@/domain/dates";
 
 /**
  * Brings photos into the AssetStore. `pickPhoto` and `getPendingPhoto` resolve with
- * `{ photo, release }`, or with null when there is no photo. The file stays until `release()`.
+ * `{ photo, releaseAssets }`, or with null when there is no photo. The file is retained until
+ * `releaseAssets` is called.
  */
 export function createPhotoService({ photoSource, assets, getTime }) {
   async function importPhoto(writePhoto) {
     const name = createPhotoName();
-    const release = assets.retainAssets([name]);
+    const releaseAssets = assets.retainAssets([name]);
     const photo = await writePhoto(name).catch(async (error) => {
-      await release();
+      await releaseAssets();
       throw error;
     });
     if (photo === null) {
-      await release();
+      await releaseAssets();
       return null;
     }
     // A camera with a wrong clock must not suggest a date that the form would refuse.
     const takenOn = photo.takenOn && !isFutureDate(photo.takenOn, getTime()) ? photo.takenOn : null;
-    return { photo: { ...photo, takenOn }, release };
+    return { photo: { ...photo, takenOn }, releaseAssets };
   }
 
   return {

@@ -9,11 +9,11 @@ test("a picked photo survives orphan removal", async () => {
   expect(await adapters.assetStore.listNames()).toEqual([photo.name]);
 });
 
-test("release removes a photo that nothing references", async () => {
+test("releaseAssets removes a photo that nothing references", async () => {
   const { photos, adapters } = await createTestServices();
-  const { release } = await photos.pickPhoto("library");
+  const { releaseAssets } = await photos.pickPhoto("library");
 
-  await release();
+  await releaseAssets();
 
   expect(await adapters.assetStore.listNames()).toEqual([]);
 });

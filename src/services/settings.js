@@ -25,7 +25,7 @@ function createSettingsSchema(deviceLanguage) {
 export async function createSettingsService({ settingsStorage, deviceLanguage }) {
   const schema = createSettingsSchema(deviceLanguage);
   const emitter = createEmitter();
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
 
   const storedValue = attempt(JSON.parse, await settingsStorage.getItem(SETTINGS_KEY));
   let settings = schema.parse(isPlainObject(storedValue) ? storedValue : {});
@@ -40,7 +40,7 @@ export async function createSettingsService({ settingsStorage, deviceLanguage })
   return {
     getSettings: () => settings,
     /** Resolves once `changes` are persisted. */
-    updateSettings: (changes) => enqueue(writeSettings, changes),
+    updateSettings: (changes) => enqueueTask(writeSettings, changes),
     subscribe: emitter.subscribe,
   };
 }

@@ -16,7 +16,7 @@ const unsavedEditsByBoardId = new Map();
 
 /** Collects a board's edits and writes them. `onSettled(error)` gets null after a success. */
 export function createBoardAutosave({ boardId, boards, onSettled }) {
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
 
   function getUnsavedEdit() {
     return unsavedEditsByBoardId.get(boardId) ?? EMPTY_EDIT;
@@ -38,7 +38,7 @@ export function createBoardAutosave({ boardId, boards, onSettled }) {
   async function flushEdits() {
     scheduleSave.cancel();
     try {
-      await enqueue(writeUnsavedEdit);
+      await enqueueTask(writeUnsavedEdit);
       onSettled(null);
       return true;
     } catch (error) {

@@ -31,7 +31,7 @@ const INITIAL_STATE = { history: EMPTY_HISTORY, selectedMagnetId: null, hasSaveE
 export function createBoardEditor({ boardId, services: { assets, boards }, onSaveError }) {
   const autosave = createBoardAutosave({ boardId, boards, onSettled: handleSaveSettled });
   const store = createStore(() => ({ ...INITIAL_STATE, ...readBoard() }));
-  const photoReleases = [];
+  const releaseCallbacks = [];
 
   function handleSaveSettled(error) {
     const hasSaveError = error !== null && error.code !== "boardNotFound";
@@ -67,7 +67,7 @@ export function createBoardEditor({ boardId, services: { assets, boards }, onSav
     const inverseEdit = invertEdit(edit, arrangement);
     if (edit.background) {
       const photoNames = [edit.background, inverseEdit.background].flatMap(getAssetNames);
-      photoReleases.push(assets.retainAssets(photoNames));
+      releaseCallbacks.push(assets.retainAssets(photoNames));
     }
     applyEdit({ edit, history: recordStep(history, { edit, inverseEdit, layoutName }) });
   }
@@ -101,7 +101,7 @@ export function createBoardEditor({ boardId, services: { assets, boards }, onSav
       unsubscribe();
       // After a failure, the unsaved edit can still need a photo.
       if (await autosave.flushEdits()) {
-        await Promise.all(photoReleases.splice(0).map((release) => release()));
+        await Promise.all(releaseCallbacks.splice(0).map((releaseAssets) => releaseAssets()));
       }
     };
   }

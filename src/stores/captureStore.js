@@ -3,7 +3,7 @@ import { INITIAL_SESSION_STATE } from "@/services/capture/sessionState";
 
 /**
  * The open capture or re-crop `session` and a copy of its state. `pickedPhoto` waits here for
- * Review to open, because route parameters cannot hold its `release` function.
+ * Review to open, because route parameters cannot hold its `releaseAssets` function.
  */
 export const useCaptureStore = create(() => ({
   ...INITIAL_SESSION_STATE,

@@ -17,12 +17,12 @@ export const CORNER_NAMES = ["topLeft", "topRight", "bottomRight", "bottomLeft"]
 
 const TARGET_SIZE = 56;
 const RING_SIZE = 26;
-const STEP = 6;
+const STEP_POINTS = 6;
 const STEP_OFFSETS = {
-  moveLeft: { x: -STEP, y: 0 },
-  moveRight: { x: STEP, y: 0 },
-  moveUp: { x: 0, y: -STEP },
-  moveDown: { x: 0, y: STEP },
+  moveLeft: { x: -STEP_POINTS, y: 0 },
+  moveRight: { x: STEP_POINTS, y: 0 },
+  moveUp: { x: 0, y: -STEP_POINTS },
+  moveDown: { x: 0, y: STEP_POINTS },
 };
 
 function replaceCorner(quad, cornerIndex, newCorner) {

@@ -10,14 +10,14 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslation } from "@/hooks/useTranslation";
 
 function formatPriceRange({ minPrice, maxPrice, currency }, { t, language }) {
-  const format = (price) => formatMoney(price, currency, language);
+  const formatPrice = (price) => formatMoney(price, currency, language);
   if (maxPrice === null) {
-    return t("filters.priceFrom", { min: format(minPrice) });
+    return t("filters.priceFrom", { min: formatPrice(minPrice) });
   }
   if (minPrice === null) {
-    return t("filters.priceUpTo", { max: format(maxPrice) });
+    return t("filters.priceUpTo", { max: formatPrice(maxPrice) });
   }
-  return t("filters.priceBetween", { min: format(minPrice), max: format(maxPrice) });
+  return t("filters.priceBetween", { min: formatPrice(minPrice), max: formatPrice(maxPrice) });
 }
 
 /** Returns a chip for each active filter, with the `changes` to `filters` that remove it. */

@@ -10,14 +10,14 @@ import { SPACING } from "@/constants/theme";
 import { formatMoney } from "@/domain/price";
 import { useTranslation } from "@/hooks/useTranslation";
 
-function Fact({ field, value }) {
+function FieldValue({ field, value }) {
   const { t } = useTranslation();
   const label = t("magnet.fieldWithValue", { label: t(`magnet.${field}`), value });
 
   return (
-    <View accessible role="group" aria-label={label} style={styles.fact}>
+    <View accessible role="group" aria-label={label} style={styles.fieldValue}>
       <AppIcon name={FIELD_ICONS[field]} size="small" color="onSurfaceVariant" />
-      <AppText color="onSurfaceVariant" style={styles.factText}>
+      <AppText color="onSurfaceVariant" style={styles.valueText}>
         {value}
       </AppText>
     </View>
@@ -28,12 +28,12 @@ function Fact({ field, value }) {
 export function MagnetSummary({ magnet, onEdit, children }) {
   const { t, language, formatLongDate } = useTranslation();
   const { name, place, purchaseDate, price, currency } = magnet;
-  const facts = [
+  const fieldValues = [
     { field: "place", value: place },
     { field: "date", value: purchaseDate && formatLongDate(purchaseDate) },
     { field: "price", value: price !== null && formatMoney(price, currency, language) },
   ];
-  const [knownFacts, missingFacts] = partition(facts, "value");
+  const [knownValues, missingValues] = partition(fieldValues, "value");
 
   return (
     <SectionCard>
@@ -41,16 +41,16 @@ export function MagnetSummary({ magnet, onEdit, children }) {
         <AppText role="heading" variant="title" selectable>
           {name}
         </AppText>
-        {knownFacts.length > 0 && (
-          <View style={styles.facts}>
-            {knownFacts.map((fact) => (
-              <Fact key={fact.field} {...fact} />
+        {knownValues.length > 0 && (
+          <View style={styles.fieldValues}>
+            {knownValues.map((fieldValue) => (
+              <FieldValue key={fieldValue.field} {...fieldValue} />
             ))}
           </View>
         )}
-        {missingFacts.length > 0 && (
+        {missingValues.length > 0 && (
           <View style={styles.prompts}>
-            {missingFacts.map(({ field }) => (
+            {missingValues.map(({ field }) => (
               <ChipButton
                 key={field}
                 icon="plus"
@@ -70,9 +70,14 @@ export function MagnetSummary({ magnet, onEdit, children }) {
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.md },
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.xs },
-  fact: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
-  factText: { flexShrink: 1, minWidth: 0 },
+  fieldValues: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  fieldValue: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
+  valueText: { flexShrink: 1, minWidth: 0 },
   prompts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   divider: { marginHorizontal: SPACING.lg },
   actions: { flexDirection: "row", padding: SPACING.xs },

@@ -23,7 +23,7 @@ export function usePhotoBackground(editor) {
     const pickResult = isAllowed && (await photos.pickPhoto("library").catch(reportPickError));
     if (pickResult) {
       editor.setBackground({ backgroundType: "photo", backgroundRef: pickResult.photo.name });
-      await pickResult.release();
+      await pickResult.releaseAssets();
     }
   });
 

@@ -19,7 +19,7 @@ export function usePhotoPicker() {
       setPickedPhoto(pickedPhoto);
       navigation.navigate("Review");
     } else {
-      await pickedPhoto?.release();
+      await pickedPhoto?.releaseAssets();
     }
   });
 

@@ -8,10 +8,10 @@ import { AppError } from "@/domain/AppError";
 import { isSameMagnet } from "@/domain/capture/isSameMagnet";
 import { createReviewSession, createSessionCandidate } from "./reviewSession";
 
-/** Detects the magnets in a picked photo. The session takes over the photo's `release`. */
-export function startCaptureSession(dependencies, { photo, release }) {
+/** Detects the magnets in a picked photo. Closing the session calls `releaseAssets`. */
+export function startCaptureSession(dependencies, { photo, releaseAssets }) {
   const { imageProcessor, magnets } = dependencies;
-  const session = createReviewSession(dependencies, { addCrop, releasePhoto: release });
+  const session = createReviewSession(dependencies, { addCrop, releasePhotoAsset: releaseAssets });
   const { getState, setState, updateCandidates } = session.sessionState;
   let lastCandidateId = 0;
 

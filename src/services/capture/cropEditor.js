@@ -10,7 +10,7 @@ const RETAINED_PREVIEW_COUNT = 2;
 /** Turns drafts, as `getCropDraft` returns them, into crops and previews of one candidate. */
 export function createCropEditor({ imageProcessor, assets }, photo, initialCrop) {
   const enqueueTask = pLimit(1);
-  const releases = [];
+  const releaseCallbacks = [];
   let latestDraft = null;
   let fittedCrop = initialCrop;
 
@@ -42,12 +42,12 @@ export function createCropEditor({ imageProcessor, assets }, photo, initialCrop)
 
   async function renderDraft(draft) {
     const crop = await buildCrop(draft);
-    const { cutout, release } = await renderRetainedCutout(assets, (cutoutPath) =>
+    const { cutout, releaseAssets } = await renderRetainedCutout(assets, (cutoutPath) =>
       imageProcessor.renderCutout(photo, crop, cutoutPath, PREVIEW_OPTIONS),
     );
-    releases.push(release);
-    if (releases.length > RETAINED_PREVIEW_COUNT) {
-      const releaseOldest = releases.shift();
+    releaseCallbacks.push(releaseAssets);
+    if (releaseCallbacks.length > RETAINED_PREVIEW_COUNT) {
+      const releaseOldest = releaseCallbacks.shift();
       await releaseOldest();
     }
     return cutout;
@@ -61,7 +61,9 @@ export function createCropEditor({ imageProcessor, assets }, photo, initialCrop)
 
   function releasePreviews() {
     latestDraft = null;
-    return enqueueTask(() => Promise.all(releases.splice(0).map((release) => release())));
+    return enqueueTask(() =>
+      Promise.all(releaseCallbacks.splice(0).map((releaseAssets) => releaseAssets())),
+    );
   }
 
   return { buildCrop, renderPreview, releasePreviews };

@@ -9,15 +9,15 @@ import { renderRetainedCutout } from "./renderRetainedCutout";
 export function createCutoutQueue({ imageProcessor, assets }, sessionState, signal) {
   const { getState, findCandidate, updateCandidates } = sessionState;
   const enqueueTask = pLimit(1);
-  const releases = [];
+  const releaseCallbacks = [];
 
   async function renderCutout(candidate) {
-    const { cutout, release } = await renderRetainedCutout(assets, async (cutoutPath) => {
+    const { cutout, releaseAssets } = await renderRetainedCutout(assets, async (cutoutPath) => {
       const result = await imageProcessor.renderCutout(getState().photo, candidate, cutoutPath);
       await imageProcessor.renderDerivatives(cutoutPath);
       return result;
     });
-    releases.push(release);
+    releaseCallbacks.push(releaseAssets);
     return cutout;
   }
 
@@ -48,7 +48,7 @@ export function createCutoutQueue({ imageProcessor, assets }, sessionState, sign
 
   /** Waits for the running task, so that no file is written after its release. */
   function releaseCutouts() {
-    return enqueueTask(() => Promise.all(releases.map((release) => release())));
+    return enqueueTask(() => Promise.all(releaseCallbacks.map((releaseAssets) => releaseAssets())));
   }
 
   return { enqueueTask, ensureCutout, scheduleCutout, releaseCutouts };

@@ -10,7 +10,7 @@ export function startRecropSession(dependencies, magnetId) {
   let releaseOriginal = noop;
   const session = createReviewSession(dependencies, {
     addCrop,
-    releasePhoto: () => releaseOriginal(),
+    releasePhotoAsset: () => releaseOriginal(),
   });
 
   function addCrop(crop) {

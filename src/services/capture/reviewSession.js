@@ -13,7 +13,7 @@ export function createSessionCandidate(id, crop) {
  * `actions` is the part that screens call. `addCrop(crop)` receives each area that the user marks,
  * and returns the id of the candidate that it becomes.
  */
-export function createReviewSession(dependencies, { addCrop, releasePhoto }) {
+export function createReviewSession(dependencies, { addCrop, releasePhotoAsset }) {
   const { imageProcessor } = dependencies;
   const abortController = new AbortController();
   const sessionState = createSessionState();
@@ -69,7 +69,7 @@ export function createReviewSession(dependencies, { addCrop, releasePhoto }) {
     abortController.abort();
     await cutoutQueue.releaseCutouts();
     await imageProcessor.releasePhoto();
-    await releasePhoto();
+    await releasePhotoAsset();
   }
 
   return {

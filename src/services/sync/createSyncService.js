@@ -15,7 +15,7 @@ export function createSyncService(dependencies) {
   const { getStatus, updateStatus, refreshPendingCount, subscribe } =
     createStatusTracker(dependencies);
   const runEndEmitter = createEmitter();
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   // Shared by the running sync and those that wait in the queue.
   let syncController = new AbortController();
   let waitingSync = null;
@@ -37,7 +37,7 @@ export function createSyncService(dependencies) {
   /** Resolves to the status after a run. The requests made during a run share the next one. */
   function requestSync() {
     const { signal } = syncController;
-    waitingSync ??= enqueue(() => {
+    waitingSync ??= enqueueTask(() => {
       waitingSync = null;
       return executeSync({ signal });
     });
@@ -45,7 +45,7 @@ export function createSyncService(dependencies) {
   }
 
   function retrySync() {
-    return enqueue(executeSync, { signal: syncController.signal, ignoresBackoff: true });
+    return enqueueTask(executeSync, { signal: syncController.signal, ignoresBackoff: true });
   }
 
   function abortRequestedSyncs() {
@@ -82,14 +82,16 @@ export function createSyncService(dependencies) {
   /** Call only from a tap. `onProgress` receives `{ phase, completedCount, totalCount }`. */
   function importCollection({ signal = new AbortController().signal, onProgress } = {}) {
     abortRequestedSyncs();
-    const summary = enqueue(() => createRun(dependencies, { signal, onProgress }).then(runImport));
+    const summary = enqueueTask(() =>
+      createRun(dependencies, { signal, onProgress }).then(runImport),
+    );
     requestSync();
     return summary;
   }
 
   /** Completes onboarding with an empty library, and leaves the cloud as it is. */
   async function startFresh() {
-    await enqueue(collection.commitChanges, discardPartialImport);
+    await enqueueTask(collection.commitChanges, discardPartialImport);
     await settings.updateSettings({ onboardingCompleted: true });
   }
 

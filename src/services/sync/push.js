@@ -85,14 +85,14 @@ export async function pushOutbox(run, initialListing) {
   for (let passIndex = 0; passIndex < PASS_COUNT && entries.length > 0; passIndex += 1) {
     await requireLinkedAccount(run);
     const [imageEntries, recordEntries] = partition(entries, { entity: "asset" });
-    const records = await uploadEntries(run, listing, recordEntries, prepareRecord);
-    const images = await uploadEntries(run, listing, imageEntries, prepareImage);
-    if (records.uploadCount + images.uploadCount === 0) {
+    const recordResult = await uploadEntries(run, listing, recordEntries, prepareRecord);
+    const imageResult = await uploadEntries(run, listing, imageEntries, prepareImage);
+    if (recordResult.uploadCount + imageResult.uploadCount === 0) {
       break;
     }
     listing = createListing(await run.cloudStore.list());
     await reconcileOutbox(run, listing);
-    entries = records.deferredEntries;
+    entries = recordResult.deferredEntries;
   }
   return listing;
 }

@@ -13,7 +13,7 @@ async function countCollection(connection) {
   };
 }
 
-/** Returns the code that ends the import unfinished, if any. Sync makes up for lesser failures. */
+/** Returns the code that ends the import unfinished, if any. Sync retries any other failure. */
 function findBlockingError(errorCodes, { magnetCount, boardCount, report }) {
   if (errorCodes.includes("storageFull")) {
     return "storageFull";

@@ -22,7 +22,7 @@ export function requireAccount(accountId) {
   return accountId;
 }
 
-/** Returns the code of `error`. A call that fails while the device is offline failed for that. */
+/** Returns the code of `error`. Any failure while the device is offline is "cloudOffline". */
 export async function classifyError({ networkMonitor, signal }, error) {
   if (signal.aborted) {
     return "cancelled";
