@@ -51,6 +51,8 @@ export const RADII = { control: 12, card: 14, dialog: 16, addButton: 18, sheet: 
 export const ICON_SIZES = { small: 18, medium: 22, large: 26 };
 export const TOUCH_TARGET_SIZE = 44;
 
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 export const SHADOWS = {
   card: "0 1px 3px rgba(0, 0, 0, 0.06)",
   board: "0 2px 8px rgba(0, 0, 0, 0.16)",

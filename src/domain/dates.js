@@ -14,6 +14,11 @@ export function toLocalDate(calendarDate) {
   return new Date(year, month - 1, day, 12);
 }
 
+/** Returns the "YYYY-MM" of `calendarDate`, or "" when it is null. */
+export function getMonthKey(calendarDate) {
+  return calendarDate?.slice(0, "YYYY-MM".length) ?? "";
+}
+
 export function isFutureDate(calendarDate, nowMs) {
   return calendarDate > toCalendarDate(new Date(nowMs));
 }

@@ -4,6 +4,7 @@ import mapValues from "lodash/mapValues";
 import partition from "lodash/partition";
 import { groupByKey } from "@/utils/groupByKey";
 import { getTextComparator } from "./collation";
+import { getMonthKey } from "./dates";
 import { getPlaceKey, getPlaceLabel } from "./places";
 
 // A group is `{ key, magnets }`. The key is "" for the magnets that lack the grouped field.
@@ -27,7 +28,7 @@ const GROUPING_RULES = {
     compareGroups: () => 0,
   },
   month: {
-    getKey: ({ purchaseDate }) => purchaseDate?.slice(0, "YYYY-MM".length) ?? "",
+    getKey: ({ purchaseDate }) => getMonthKey(purchaseDate),
     createGroup: (key, magnets) => ({ key, magnets: sortLatestFirst(magnets, "purchaseDate") }),
     compareGroups: (first, second) => compareDescending(first.key, second.key),
   },

@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/constants/theme";
 
 /**
  * Whether a control that has appeared under the finger may take touches yet. Until then a touch is

@@ -10,11 +10,13 @@ import { PurchaseActions } from "@/components/upgrade/PurchaseActions";
 import { PurchaseNotice } from "@/components/upgrade/PurchaseNotice";
 import { SPACING } from "@/constants/theme";
 import { useUpgrade } from "@/hooks/upgrade/useUpgrade";
+import { useGoBack } from "@/hooks/useGoBack";
 import { useTranslation } from "@/hooks/useTranslation";
 
 /** `route.params.reason` names the blocked action, which resumes when this screen closes. */
-export function UpgradeScreen({ navigation, route }) {
+export function UpgradeScreen({ route }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { unlockKind, ...actionProps } = useUpgrade();
   const reason = unlockKind ? null : route.params?.reason;
 
@@ -29,10 +31,7 @@ export function UpgradeScreen({ navigation, route }) {
         {unlockKind ? (
           <>
             <PurchaseNotice kind={unlockKind} />
-            <AppButton
-              label={t("upgrade.continue")}
-              onPress={() => navigation.isFocused() && navigation.goBack()}
-            />
+            <AppButton label={t("upgrade.continue")} onPress={goBack} />
           </>
         ) : (
           <PurchaseActions {...actionProps} />

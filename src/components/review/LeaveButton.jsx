@@ -1,14 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { AppButton } from "@/components/button/AppButton";
+import { useGoBack } from "@/hooks/useGoBack";
 
 export function LeaveButton({ label, variant = "neutral" }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
-  return (
-    <AppButton
-      variant={variant}
-      label={label}
-      onPress={() => navigation.isFocused() && navigation.goBack()}
-    />
-  );
+  return <AppButton variant={variant} label={label} onPress={goBack} />;
 }

@@ -4,7 +4,7 @@ import { AppText } from "@/components/common/AppText";
 import { SPACING } from "@/constants/theme";
 import { useTranslation } from "@/hooks/useTranslation";
 
-export function SheetHeader({ title, action, onClose }) {
+export function SheetHeader({ title, onClose }) {
   const { t } = useTranslation();
 
   return (
@@ -12,7 +12,6 @@ export function SheetHeader({ title, action, onClose }) {
       <AppText role="heading" variant="header" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
-      {action}
       <IconButton
         icon="close"
         size="medium"

@@ -42,7 +42,6 @@ function SheetHandle() {
 export function SheetPanel({
   isVisible,
   title,
-  headerAction,
   isFullHeight,
   hasDraggableContent,
   onClose,
@@ -52,7 +51,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const [isDismissed, setIsDismissed] = useState(false);
   const reportDismissal = useEffectEvent(onClose);
-  const header = <SheetHeader title={title} action={headerAction} onClose={onClose} />;
+  const header = <SheetHeader title={title} onClose={onClose} />;
 
   useAndroidBackButton(isVisible, onClose);
   useOverlay(isVisible);

@@ -1,4 +1,5 @@
 import sortBy from "lodash/sortBy";
+import { getMonthKey } from "@/domain/dates";
 import { arrangeGroupedRows, groupItems } from "./groupedRows";
 
 function getDiagonalAlignment(blockIndex, blockCount) {
@@ -7,7 +8,7 @@ function getDiagonalAlignment(blockIndex, blockCount) {
 
 /** A row for each month, from the oldest at the top left to the latest at the bottom right. */
 export function arrangeTimeline(items) {
-  const getMonth = ({ purchaseDate }) => purchaseDate?.slice(0, "YYYY-MM".length) ?? "";
+  const getMonth = ({ purchaseDate }) => getMonthKey(purchaseDate);
   const months = groupItems(items, getMonth).map((month) => sortBy(month, "purchaseDate"));
   return arrangeGroupedRows(months, getDiagonalAlignment);
 }

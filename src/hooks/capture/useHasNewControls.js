@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/constants/theme";
 
 /**
  * True for the length of a double tap after the screen regains focus or `controlsKey` changes. The
@@ -20,7 +19,7 @@ export function useHasNewControls(controlsKey) {
     if (!hasNewControls) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setDebouncedKey(controlsKey), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setDebouncedKey(controlsKey), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
   }, [hasNewControls, controlsKey]);
 
