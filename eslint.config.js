@@ -41,7 +41,11 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { "import/resolver": { typescript: { project: "./jsconfig.json" } } },
-    rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }], "prefer-const": "error" },
+    rules: {
+      "import/named": "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "prefer-const": "error",
+    },
   },
   {
     files: ["src/**", "index.js"],

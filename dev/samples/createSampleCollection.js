@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import times from "lodash/times";
 import { createCutoutName, createPhotoName } from "@/domain/assetNames";
-import { DEFAULT_CROP_OPTIONS } from "@/vision/cropOptions";
+import { completeCropOptions } from "@/vision/cropOptions";
 import { SAMPLE_BOARDS } from "./sampleBoards";
 import { SAMPLE_MAGNETS } from "./sampleMagnets";
 
@@ -14,7 +14,7 @@ async function copyAsset(source, assetStore, name) {
 async function createDraft({ cutout, original, rings, ...fields }, assetStore) {
   return {
     ...fields,
-    cropOptions: { ...DEFAULT_CROP_OPTIONS, rings, rectifiedAspectRatio: fields.aspectRatio },
+    cropOptions: completeCropOptions({ rings, rectifiedAspectRatio: fields.aspectRatio }),
     cutoutPath: await copyAsset(cutout, assetStore, createCutoutName()),
     originalPath: await copyAsset(original, assetStore, createPhotoName()),
   };
