@@ -5,15 +5,8 @@ import { createFakeNetworkMonitor } from "../dev/fakeNetworkMonitor";
 import { createFakeBilling } from "./fakeBilling";
 import { createFakePhotoSource } from "./fakePhotoSource";
 import { createMemoryAssetStore } from "./memoryAssetStore";
+import { createMemorySettingsStorage } from "./memorySettingsStorage";
 import { openSqlJsConnection } from "./sqlJsConnection";
-
-function createMemorySettingsStorage() {
-  const items = new Map();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => items.set(key, value),
-  };
-}
 
 /** One phone in memory. Building services on the same adapters again models a restart. */
 export function createTestAdapters(overrides = {}) {

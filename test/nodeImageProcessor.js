@@ -15,10 +15,10 @@ export async function encodePng({ pixels, width, height }) {
   return new Uint8Array(await image.png({ compressionLevel: 1 }).toBuffer());
 }
 
-export function createNodeImageProcessor(assetStore, loadBackend = loadNodeBackend) {
+export function createNodeImageProcessor(assetStore) {
   return createOpenCvJsImageProcessor({
     assetStore,
-    loadBackend,
+    loadBackend: loadNodeBackend,
     decodeImage,
     encodePng,
     scheduleTask: setImmediate,

@@ -1,4 +1,5 @@
 import { FREE_MAGNET_LIMIT } from "@/constants/limits";
+import { DAY_MS } from "@/constants/sync";
 import {
   createTestBoard,
   createTestDraft,
@@ -8,7 +9,6 @@ import {
 } from "../../test/factories";
 
 const NOON_MS = new Date(2024, 3, 6, 12).getTime();
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function listRecords(services, entity) {
   return (await services.collection.loadCollection())[entity];

@@ -1,10 +1,10 @@
-import { createTestAdapters } from "../../test/createTestAdapters";
+import { createMemorySettingsStorage } from "../../test/memorySettingsStorage";
 import { createSettingsService, SETTINGS_KEY } from "./settings";
 
 let settingsStorage;
 
 beforeEach(() => {
-  ({ settingsStorage } = createTestAdapters());
+  settingsStorage = createMemorySettingsStorage();
 });
 
 function loadSettings() {

@@ -1,4 +1,5 @@
 import { createICloudStore } from "@/adapters/cloud/iCloudStore";
+import { createMemorySettingsStorage } from "../memorySettingsStorage";
 
 function createNativeError(code) {
   return Object.assign(new Error("The operation could not be completed"), { code });
@@ -55,11 +56,7 @@ function createFakeModule(iCloud) {
 
 /** Returns the mutable state of an iCloud account. `identity` is null when signed out. */
 export function createFakeICloud() {
-  const storedItems = new Map();
-  const settingsStorage = {
-    getItem: async (key) => storedItems.get(key) ?? null,
-    setItem: async (key, value) => storedItems.set(key, value),
-  };
+  const settingsStorage = createMemorySettingsStorage();
   const iCloud = {
     files: new Map(),
     identity: "first-account",

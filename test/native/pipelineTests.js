@@ -14,7 +14,7 @@ import { loadNativeScript } from "./loadNativeScript";
 const MARKER_POSITION = { x: 0.25, y: 0.25 };
 
 function assertBelow(actual, limit) {
-  assert.ok(actual < limit, `Expected a value below ${limit}, received ${actual}`);
+  assert.ok(actual < limit, `actual must be below ${limit}, received ${actual}`);
 }
 
 /** Resolves to `{ title: test }` for the ImageProcessor on the phone's backend. */
@@ -41,7 +41,7 @@ export async function createPipelineTests(directory) {
   const [rectangle, disc] = candidates;
   const trueQuad = normalizePoints(scene.magnets[0].corners, scene);
 
-  async function getSizeOfBytes(bytes) {
+  async function getDecodedSize(bytes) {
     await assetStore.writeBytes("input.jpg", bytes);
     return callNative("getPhotoSize", "input.jpg");
   }
@@ -95,15 +95,15 @@ export async function createPipelineTests(directory) {
 
     async "a greyscale JPEG is decoded"() {
       const jpeg = await sharp(scene.jpeg).resize(200).toColourspace("b-w").toBuffer();
-      assert.deepEqual(await getSizeOfBytes(jpeg), { width: 200, height: 150 });
+      assert.deepEqual(await getDecodedSize(jpeg), { width: 200, height: 150 });
     },
 
-    async "a file that is no image is reported as unreadable"() {
-      assert.deepEqual(await getSizeOfBytes(Buffer.from("text")), { errorCode: "unreadableImage" });
+    async "a file that is not an image is reported as unreadable"() {
+      assert.deepEqual(await getDecodedSize(Buffer.from("text")), { errorCode: "unreadableImage" });
     },
 
     async "an empty file is reported as unreadable"() {
-      assert.deepEqual(await getSizeOfBytes(Buffer.alloc(0)), { errorCode: "unreadableImage" });
+      assert.deepEqual(await getDecodedSize(Buffer.alloc(0)), { errorCode: "unreadableImage" });
     },
   };
 }

@@ -1,9 +1,7 @@
 import sharp from "sharp";
-import { createCamera } from "./camera";
 import { drawScene } from "./drawScene";
-import { layOutMagnets } from "./layOutMagnets";
 import { createRandom } from "./random";
-import { createRectangle } from "./shapes";
+import { createSceneGeometry, getGroundTruth } from "./sceneGeometry";
 import { renderSurface } from "./surfaces";
 
 const JPEG_QUALITY = 90;
@@ -32,12 +30,6 @@ const DEFAULT_OPTIONS = {
   clutter: [],
 };
 
-function getGroundTruth({ shape, widthMm, heightMm, frontalRings, projectRing }) {
-  const [outline, ...holes] = frontalRings.map((ring) => projectRing(ring));
-  const corners = projectRing(createRectangle(widthMm, heightMm));
-  return { shape, outline, holes, corners, aspectRatio: widthMm / heightMm, frontalRings };
-}
-
 /**
  * Renders a photo of magnets with exact ground truth. Equal options give an equal scene.
  *
@@ -47,17 +39,10 @@ function getGroundTruth({ shape, widthMm, heightMm, frontalRings, projectRing })
  */
 export async function createScene(overrides = {}) {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
-  const { seed, width, height, focalLength35mm, thicknessMm } = options;
+  const { seed, width, height, focalLength35mm } = options;
   const random = createRandom(seed);
 
-  const layout = layOutMagnets(options, random);
-  const surfacePoints = layout.flatMap((magnet) => magnet.positionRing(magnet.frontalRings[0]));
-  const projectPoint = createCamera(surfacePoints, options);
-  const magnets = layout.map((magnet) => ({
-    ...magnet,
-    projectRing: (ring, elevationMm = thicknessMm) =>
-      magnet.positionRing(ring).map((point) => projectPoint(point, elevationMm)),
-  }));
+  const { magnets, projectPoint } = createSceneGeometry(options, random);
 
   const pixelsPerMm = projectPoint({ x: 1, y: 0 }, 0).x - width / 2;
   const svg = drawScene(magnets, { ...options, pixelsPerMm }, random);

@@ -11,15 +11,14 @@ export async function openScene(options) {
   const assetStore = createMemoryAssetStore();
   await assetStore.writeBytes(photo.name, scene.jpeg);
   const processor = createNodeImageProcessor(assetStore);
-  const readPng = async (name) => inspectImage(await assetStore.readBytes(name));
 
   async function renderCrop({ cropQuad, cropOptions }, optionChanges, renderOptions) {
     const crop = { cropQuad, cropOptions: { ...cropOptions, ...optionChanges } };
     const result = await processor.renderCutout(photo, crop, "cutout.png", renderOptions);
-    return { ...result, ...(await readPng("cutout.png")) };
+    return { ...result, ...(await inspectImage(await assetStore.readBytes("cutout.png"))) };
   }
 
-  return { scene, photo, assetStore, processor, readPng, renderCrop };
+  return { scene, photo, assetStore, processor, renderCrop };
 }
 
 /** Like openScene, and adds the result of detectCandidates. */

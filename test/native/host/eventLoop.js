@@ -14,13 +14,13 @@ host.runNextTimer = () => {
 
 /** Runs `main(input)`. main.cpp prints its result once no timer is left. */
 export function startScript(main) {
-  const reportError = (error) => {
+  const setOutputError = (error) => {
     host.getOutputJson = () => {
       throw error;
     };
   };
-  reportError(new Error("The script is waiting for a promise that nothing will settle"));
+  setOutputError(new Error("The script is waiting for a promise that nothing will settle"));
   main(JSON.parse(host.inputJson)).then((output) => {
     host.getOutputJson = () => JSON.stringify(output);
-  }, reportError);
+  }, setOutputError);
 }

@@ -8,15 +8,16 @@ const DATABASE_FAULT_PROBABILITY = 0.003;
 const INTERLEAVING_PROBABILITY = 0.04;
 
 /**
- * Makes the cloud, file and database calls of `device` fail at random while `world.hasFaults`, and
- * lets `runInterleavedStep` act in the middle of its runs.
+ * While `simulation.hasFaults`, makes the cloud, file and database calls of `device` fail at
+ * random, and calls `runInterleavedStep` during its runs.
  */
-export async function injectFaults(world, device, runInterleavedStep) {
-  const { random } = world;
-  const isDrawn = (probability) => world.hasFaults && random.getNumber(0, 1) < probability;
+export async function injectFaults(simulation, device, runInterleavedStep) {
+  const { random } = simulation;
+  const shouldInject = (probability) =>
+    simulation.hasFaults && random.getNumber(0, 1) < probability;
 
   function throwAtRandom(probability, errorCodes) {
-    if (isDrawn(probability)) {
+    if (shouldInject(probability)) {
       throw new AppError(random.pickItem(errorCodes), "Injected fault");
     }
   }
@@ -39,7 +40,7 @@ export async function injectFaults(world, device, runInterleavedStep) {
       writtenKeys.add(key);
     }
     const result = await runCall();
-    if (isDrawn(INTERLEAVING_PROBABILITY)) {
+    if (shouldInject(INTERLEAVING_PROBABILITY)) {
       await runInterleavedStep();
     }
     // The call took effect, but its response is lost.

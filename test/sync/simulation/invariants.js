@@ -61,10 +61,10 @@ async function countOutcomes({ adapters }, collection, histories) {
   };
 }
 
-/** Throws unless `devices` agree with each other and with `ledger`. Returns `countOutcomes`. */
-export async function assertConverged(devices, cloud, ledger) {
+/** Throws unless `devices` agree with each other and with `versionLog`. Returns `countOutcomes`. */
+export async function assertConverged(devices, cloud, versionLog) {
   const collection = await readCollection(devices[0]);
-  const histories = ledger.listHistories();
+  const histories = versionLog.listHistories();
   histories.forEach((history) => assertLastWriteWon(collection, history));
   assertNoOrphans(collection, histories);
 

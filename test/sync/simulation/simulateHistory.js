@@ -7,12 +7,12 @@ import { createAccount, createLinkedDevice } from "../devices";
 import { applyRandomEdit } from "./edits";
 import { injectFaults } from "./faults";
 import { assertConverged } from "./invariants";
-import { createLedger } from "./ledger";
+import { createVersionLog } from "./versionLog";
 
 const DEVICE_COUNT = 3;
 const STEPS_PER_PHASE = 25;
-const ABSENCE_MS = 60 * DAY_MS;
-const MAX_SETTLING_ROUND_COUNT = 10;
+const OFFLINE_DURATION_MS = 60 * DAY_MS;
+const MAX_CONVERGENCE_ROUND_COUNT = 10;
 // Steps of 0 ms give edits on different devices the same timestamp.
 const SHORT_STEPS_MS = [0, 0, 1, 60_000, 3_600_000];
 const CLOCK_SKEWS_MS = [0, 300_000, 3 * DAY_MS, 400 * DAY_MS].flatMap((skewMs) => [
@@ -31,8 +31,8 @@ async function editCollection({ random }, device) {
   }
 }
 
-async function syncDevice(world, device) {
-  // An interleaved step would otherwise wait for the very run that it has suspended.
+async function syncDevice(simulation, device) {
+  // An interleaved step would otherwise wait for the run that it has suspended.
   if (!device.isSyncing) {
     device.isSyncing = true;
     await device.sync.requestSync();
@@ -48,9 +48,9 @@ function completeUploads({ cloud }) {
   cloud.completeUploads();
 }
 
-function wipeCloud(world) {
-  world.cloud.importSnapshot([]);
-  world.wipeCount += 1;
+function wipeCloud(simulation) {
+  simulation.cloud.importSnapshot([]);
+  simulation.wipeCount += 1;
 }
 
 const STEPS = [
@@ -61,71 +61,77 @@ const STEPS = [
   [wipeCloud, 1],
 ].flatMap(([runStep, weight]) => Array(weight).fill(runStep));
 
-function runRandomStep(world) {
-  return world.random.pickItem(STEPS)(world, world.random.pickItem(world.devices));
+function runRandomStep(simulation) {
+  return simulation.random.pickItem(STEPS)(
+    simulation,
+    simulation.random.pickItem(simulation.devices),
+  );
 }
 
-async function runPhase(world, stepDurationsMs) {
+async function runPhase(simulation, stepDurationsMs) {
   for (let stepIndex = 0; stepIndex < STEPS_PER_PHASE; stepIndex += 1) {
-    const previousWipeCount = world.wipeCount;
-    world.nowMs += world.random.pickItem(stepDurationsMs);
-    await runRandomStep(world);
-    if (world.wipeCount > previousWipeCount) {
-      await world.ledger.markErasedDeletions();
+    const previousWipeCount = simulation.wipeCount;
+    simulation.nowMs += simulation.random.pickItem(stepDurationsMs);
+    await runRandomStep(simulation);
+    if (simulation.wipeCount > previousWipeCount) {
+      await simulation.versionLog.markErasedDeletions();
     }
   }
 }
 
-async function createWorld(seed) {
+async function createSimulation(seed) {
   const random = createRandom(seed);
   const account = createAccount({ defersUploads: random.pickItem([true, false]) });
-  const world = { ...account, random, devices: [], hasFaults: false, wipeCount: 0 };
+  const simulation = { ...account, random, devices: [], hasFaults: false, wipeCount: 0 };
   for (let index = 0; index < DEVICE_COUNT; index += 1) {
-    const device = await createLinkedDevice(world);
+    const device = await createLinkedDevice(simulation);
     const { imageProcessor, assetStore } = device.adapters;
     imageProcessor.renderCutout = async (photo, crop, cutoutName) => {
       await assetStore.readBytes(photo.name);
       await assetStore.writeBytes(cutoutName, createTestImage(cutoutName));
     };
-    await injectFaults(world, device, () => runRandomStep(world));
-    world.devices.push(device);
+    await injectFaults(simulation, device, () => runRandomStep(simulation));
+    simulation.devices.push(device);
   }
-  return Object.assign(world, { ledger: createLedger(world.devices), hasFaults: true });
+  return Object.assign(simulation, {
+    versionLog: createVersionLog(simulation.devices),
+    hasFaults: true,
+  });
 }
 
 /** Syncs without faults until a whole round transfers and removes nothing. */
-async function settleDevices(world) {
-  world.hasFaults = false;
-  for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUND_COUNT; roundIndex += 1) {
-    for (const device of world.devices) {
+async function syncUntilConverged(simulation) {
+  simulation.hasFaults = false;
+  for (let roundIndex = 0; roundIndex < MAX_CONVERGENCE_ROUND_COUNT; roundIndex += 1) {
+    for (const device of simulation.devices) {
       device.cloudCalls = [];
-      world.cloud.completeUploads();
+      simulation.cloud.completeUploads();
       await device.sync.retrySync();
     }
-    if (world.devices.every(({ cloudCalls }) => cloudCalls.every(({ key }) => !key))) {
+    if (simulation.devices.every(({ cloudCalls }) => cloudCalls.every(({ key }) => !key))) {
       return;
     }
   }
-  throw new Error(`Transfers continue after ${MAX_SETTLING_ROUND_COUNT} rounds`);
+  throw new Error(`Transfers continue after ${MAX_CONVERGENCE_ROUND_COUNT} rounds`);
 }
 
 async function runHistory(seed) {
-  const world = await createWorld(seed);
-  const { networkMonitor } = world.devices[0].adapters;
-  await runPhase(world, SHORT_STEPS_MS);
+  const simulation = await createSimulation(seed);
+  const { networkMonitor } = simulation.devices[0].adapters;
+  await runPhase(simulation, SHORT_STEPS_MS);
   networkMonitor.setOnline(false);
-  await runPhase(world, [ABSENCE_MS / STEPS_PER_PHASE]);
+  await runPhase(simulation, [OFFLINE_DURATION_MS / STEPS_PER_PHASE]);
   networkMonitor.setOnline(true);
-  await runPhase(world, SHORT_STEPS_MS);
-  await settleDevices(world);
+  await runPhase(simulation, SHORT_STEPS_MS);
+  await syncUntilConverged(simulation);
 
   // A new installation shows that the cloud alone holds the whole collection.
-  const devices = [...world.devices, await createLinkedDevice(world)];
-  const counts = await assertConverged(devices, world.cloud, world.ledger);
+  const devices = [...simulation.devices, await createLinkedDevice(simulation)];
+  const counts = await assertConverged(devices, simulation.cloud, simulation.versionLog);
   for (const { adapters } of devices) {
     await (await adapters.openDatabase()).closeAsync();
   }
-  return { ...counts, wipeCount: world.wipeCount };
+  return { ...counts, wipeCount: simulation.wipeCount };
 }
 
 /** Runs the history that `seed` determines, and throws if it breaks an invariant of sync. */

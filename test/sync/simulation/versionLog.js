@@ -3,7 +3,7 @@ import { getAssetNames } from "@/domain/assetNames";
 import { TABLE_NAMES } from "@/repositories/records";
 
 /** Logs every version that any of `devices` writes, as a reference that is independent of sync. */
-export function createLedger(devices) {
+export function createVersionLog(devices) {
   const versionsById = new Map();
 
   async function logVersion({ adapters }, tableName, record) {
@@ -36,7 +36,7 @@ export function createLedger(devices) {
     /** Returns the versions of each record, the winner first. */
     listHistories: () => [...versionsById.values()],
 
-    /** A wipe erases the last trace of a deletion whose local tombstones were all purged. */
+    /** A wipe erases the last record of a deletion whose local tombstones were all purged. */
     async markErasedDeletions() {
       const tombstones = [...versionsById.values()].flat().filter(({ deleted }) => deleted);
       for (const tombstone of tombstones) {

@@ -1,0 +1,7 @@
+export function createMemorySettingsStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+  };
+}
