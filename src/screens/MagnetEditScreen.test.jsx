@@ -143,7 +143,7 @@ describe("a captured batch", () => {
     await pressControl("Save selected (2)");
     await findHeading("Magnet 1 of 2");
 
-    return async function listSaved(column) {
+    return async function listSavedValues(column) {
       await findHeading("Library");
       const rows = await services.queryRows("SELECT * FROM magnets ORDER BY createdAt DESC");
       return rows.map((row) => row[column]);
@@ -151,7 +151,7 @@ describe("a captured batch", () => {
   }
 
   test("Save and next steps through the magnets", async () => {
-    const listSaved = await captureBatch();
+    const listSavedValues = await captureBatch();
 
     await enterText("Name", "Tram");
     await pressControl("Save and next");
@@ -159,7 +159,7 @@ describe("a captured batch", () => {
     await enterText("Name", "Tile");
     await pressControl("Save");
 
-    expect(await listSaved("name")).toEqual(["Tram", "Tile"]);
+    expect(await listSavedValues("name")).toEqual(["Tram", "Tile"]);
   });
 
   test("a double tap on Save and next advances by one magnet", async () => {
@@ -182,29 +182,29 @@ describe("a captured batch", () => {
   });
 
   test("Done saves the open magnet and keeps the rest", async () => {
-    const listSaved = await captureBatch();
+    const listSavedValues = await captureBatch();
 
     await enterText("Place", "Lisbon");
     await pressControl("Done");
 
-    expect(await listSaved("place")).toEqual(["Lisbon", null]);
+    expect(await listSavedValues("place")).toEqual(["Lisbon", null]);
   });
 
-  test("the photo's date is not filled in unasked", async () => {
-    const listSaved = await captureBatch();
+  test("the photo's date is not filled in by default", async () => {
+    const listSavedValues = await captureBatch();
 
     await pressControl("Done");
 
-    expect(await listSaved("purchaseDate")).toEqual([null, null]);
+    expect(await listSavedValues("purchaseDate")).toEqual([null, null]);
   });
 
-  test("one tick gives the photo's date to every magnet", async () => {
-    const listSaved = await captureBatch();
+  test("the batch checkbox applies the photo's date to every magnet", async () => {
+    const listSavedValues = await captureBatch();
 
     await pressControl(/^Photo taken/);
     await pressControl("Use this place and date for all 2", "checkbox");
     await pressControl("Done");
 
-    expect(await listSaved("purchaseDate")).toEqual(["2024-04-02", "2024-04-02"]);
+    expect(await listSavedValues("purchaseDate")).toEqual(["2024-04-02", "2024-04-02"]);
   });
 });

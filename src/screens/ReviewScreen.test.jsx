@@ -23,7 +23,7 @@ test("an unchecked candidate is not saved", async () => {
   expect(await listCapturedMagnets(services)).toHaveLength(1);
 });
 
-test("Undo brings a removed candidate back", async () => {
+test("Undo restores a removed candidate", async () => {
   await openReview();
   await pressControl("Remove magnet 1");
   await screen.findByText("1 magnet found");
@@ -33,7 +33,7 @@ test("Undo brings a removed candidate back", async () => {
   expect(await screen.findByText("2 magnets found")).toBeOnTheScreen();
 });
 
-test("a double tap on Remove spares the card that takes its position", async () => {
+test("a double tap on Remove removes only the first candidate", async () => {
   await openReview();
 
   fireEvent.press(screen.getByLabelText("Remove magnet 1"));
@@ -86,7 +86,7 @@ test("with nothing detected, an area can be added without a gesture", async () =
   expect(await screen.findByRole("button", { name: "Save selected (1)" })).toBeEnabled();
 });
 
-test("a photo past the candidate limit says so", async () => {
+test("a photo over the candidate limit shows a notice", async () => {
   (await openCapture()).adapters.imageProcessor.magnetCount = MAX_CANDIDATE_COUNT + 1;
 
   await pressControl("Take a photo");

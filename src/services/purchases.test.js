@@ -51,11 +51,16 @@ describe("buying", () => {
     expect(await purchases.fetchPrice()).toEqual({ status: "success", price: "4,99 €" });
   });
 
-  test("a purchase saves the unlock with its receipt and is finished", async () => {
+  test("a purchase saves the unlock with its receipt", async () => {
     expect(await purchases.buyCollector()).toBe("success");
 
     const expectedSettings = { collectorUnlocked: true, receiptId: PURCHASED.id };
     expect(services.settings.getSettings()).toMatchObject(expectedSettings);
+  });
+
+  test("a purchase finishes its transaction", async () => {
+    await purchases.buyCollector();
+
     expect(store.finishTransaction).toHaveBeenCalledWith(PURCHASED.id);
   });
 
@@ -78,6 +83,7 @@ describe("buying", () => {
     store.listTransactions.mockResolvedValue([PURCHASED]);
 
     expect(await purchases.buyCollector()).toBe("success");
+    expect(isUnlocked()).toBe(true);
   });
 
   test("a purchase stays unfinished if the unlock cannot be persisted", async () => {

@@ -53,11 +53,16 @@ describe.each([
   });
 });
 
-test("bringToFront and sendToBack reorder the stack", () => {
+test("bringToFront moves a magnet to the top of the stack", () => {
   editor.bringToFront(magnetIds[0]);
+
+  expect(listStackedIds()).toEqual([magnetIds[1], magnetIds[2], magnetIds[0]]);
+});
+
+test("sendToBack moves a magnet to the bottom of the stack", () => {
   editor.sendToBack(magnetIds[2]);
 
-  expect(listStackedIds()).toEqual([...magnetIds].reverse());
+  expect(listStackedIds()).toEqual([magnetIds[2], magnetIds[0], magnetIds[1]]);
 });
 
 test("a magnet dropped on another lands in front of it", () => {

@@ -54,7 +54,7 @@ test("more magnets than the limit are reported as truncated", async () => {
   expect([candidates.length, isTruncated]).toEqual([MAX_CANDIDATE_COUNT, true]);
 });
 
-test("a timer can cancel a detection that is under way", async () => {
+test("a timer can cancel a running detection", async () => {
   const { processor, photo } = await openScene({ magnets: 4 });
   await processor.getPhotoSize(photo.name);
   const controller = new AbortController();
@@ -65,19 +65,31 @@ test("a timer can cancel a detection that is under way", async () => {
   await expect(promise).rejects.toMatchObject({ code: "cancelled" });
 });
 
-test("an undecodable photo is reported and does not block the next call", async () => {
-  const { processor, photo, assetStore } = await openScene();
-  await assetStore.writeBytes("broken.jpg", Uint8Array.of(1, 2, 3));
+describe("an undecodable photo", () => {
+  const INVALID_PHOTO = { name: "invalid.jpg" };
+  let context;
 
-  const [failure, success] = await Promise.allSettled([
-    processor.detectCandidates({ ...photo, name: "broken.jpg" }),
-    processor.getPhotoSize(photo.name),
-  ]);
+  beforeEach(async () => {
+    context = await openScene();
+    await context.assetStore.writeBytes(INVALID_PHOTO.name, Uint8Array.of(1, 2, 3));
+  });
 
-  expect([failure.reason.code, success.value]).toEqual([
-    "unreadableImage",
-    { width: 640, height: 480 },
-  ]);
+  test("rejects with unreadableImage", async () => {
+    const promise = context.processor.detectCandidates(INVALID_PHOTO);
+
+    await expect(promise).rejects.toMatchObject({ code: "unreadableImage" });
+  });
+
+  test("does not block the next call", async () => {
+    const { processor, photo } = context;
+
+    const [, nextResult] = await Promise.allSettled([
+      processor.detectCandidates(INVALID_PHOTO),
+      processor.getPhotoSize(photo.name),
+    ]);
+
+    expect(nextResult.value).toEqual({ width: 640, height: 480 });
+  });
 });
 
 test("releasePhoto waits for the calls before it", async () => {

@@ -111,9 +111,15 @@ test("scatter gives magnets of one shape similar sizes", () => {
   expect(Math.max(...scales) / Math.min(...scales)).toBeLessThan(1.25);
 });
 
-test("scatter depends on its seed alone", () => {
+test("scatter returns the same layout for the same seed", () => {
   const items = createLayoutItems(9);
+
   expect(computeLayout("scatter", items, 1)).toEqual(computeLayout("scatter", items, 1));
+});
+
+test("scatter returns another layout for another seed", () => {
+  const items = createLayoutItems(9);
+
   expect(computeLayout("scatter", items, 1)).not.toEqual(computeLayout("scatter", items, 2));
 });
 

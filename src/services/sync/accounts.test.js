@@ -33,6 +33,14 @@ test("sync is on after onboarding when the account's cloud is empty", async () =
   await syncInOrder(device);
 
   expect(await findCloudKeys(account.cloud, ".magnet.")).toHaveLength(1);
+});
+
+test("a successful sync stores its time as lastSyncAt", async () => {
+  const account = createAccount();
+  const device = await createFreshDevice(account);
+
+  await syncInOrder(device);
+
   expect(device.settings.getSettings().lastSyncAt).toBe(new Date(account.nowMs).toISOString());
 });
 

@@ -12,7 +12,7 @@ async function createPairWithDeletion() {
 }
 
 /** Syncs `device` before and after `durationMs` pass. */
-async function syncAcross(account, device, durationMs) {
+async function syncAroundInterval(account, device, durationMs) {
   await syncInOrder(device);
   account.nowMs += durationMs;
   await syncInOrder(device);
@@ -25,7 +25,7 @@ describe("tombstones", () => {
   ])("after %i days, the database holds %i", async (dayCount, rowCount) => {
     const { account, phone } = await createPairWithDeletion();
 
-    await syncAcross(account, phone, dayCount * DAY_MS);
+    await syncAroundInterval(account, phone, dayCount * DAY_MS);
 
     expect(await phone.queryRows("SELECT id FROM magnets")).toHaveLength(rowCount);
   });
@@ -34,7 +34,7 @@ describe("tombstones", () => {
     const { account, phone } = await createPairWithDeletion();
     failCalls(phone, "put");
 
-    await syncAcross(account, phone, 90 * DAY_MS);
+    await syncAroundInterval(account, phone, 90 * DAY_MS);
 
     expect(await phone.queryRows("SELECT deleted FROM magnets")).toEqual([{ deleted: 1 }]);
   });
@@ -50,9 +50,9 @@ describe("tombstones", () => {
     ]);
   });
 
-  test("a device that was away for 60 days does not resurrect a magnet", async () => {
+  test("a device that was offline for 60 days does not resurrect a magnet", async () => {
     const { account, phone, tablet } = await createPairWithDeletion();
-    await syncAcross(account, phone, 60 * DAY_MS);
+    await syncAroundInterval(account, phone, 60 * DAY_MS);
 
     await syncInOrder(tablet, phone);
 
@@ -61,7 +61,7 @@ describe("tombstones", () => {
 
   test("a later edit wins over a tombstone and restores the removed images", async () => {
     const { account, phone, tablet, magnet } = await createPairWithDeletion();
-    await syncAcross(account, phone, 60 * DAY_MS);
+    await syncAroundInterval(account, phone, 60 * DAY_MS);
 
     await renameMagnet(tablet, magnet, "Kept");
     await syncInOrder(tablet, phone);
@@ -78,7 +78,7 @@ describe("cloud images", () => {
   ])("%i days after a deletion, the cloud holds %i", async (dayCount, imageCount) => {
     const { account, cloud, phone } = await createPairWithDeletion();
 
-    await syncAcross(account, phone, dayCount * DAY_MS);
+    await syncAroundInterval(account, phone, dayCount * DAY_MS);
 
     expect(await findCloudKeys(cloud, ".asset.")).toHaveLength(imageCount);
   });
@@ -87,7 +87,7 @@ describe("cloud images", () => {
     const { account, cloud, phone, magnet } = await createPairWithDeletion();
     await createTestMagnet(phone, { originalPath: magnet.originalPath });
 
-    await syncAcross(account, phone, RETENTION_MS);
+    await syncAroundInterval(account, phone, RETENTION_MS);
 
     expect(await findCloudKeys(cloud, magnet.originalPath)).toHaveLength(1);
     expect(await findCloudKeys(cloud, magnet.cutoutPath)).toHaveLength(0);
@@ -99,7 +99,7 @@ describe("cloud images", () => {
     await syncInOrder(phone, tablet);
     failCalls(phone, "get");
 
-    await syncAcross(account, phone, RETENTION_MS);
+    await syncAroundInterval(account, phone, RETENTION_MS);
 
     expect(await findCloudKeys(cloud, magnet.originalPath)).toHaveLength(1);
   });
@@ -108,14 +108,14 @@ describe("cloud images", () => {
     const { account, cloud, phone } = await createPairWithDeletion();
     await cloud.put("v2.magnet.json", Uint8Array.of(1));
 
-    await syncAcross(account, phone, RETENTION_MS);
+    await syncAroundInterval(account, phone, RETENTION_MS);
 
     expect(await findCloudKeys(cloud, ".asset.")).toHaveLength(2);
   });
 
   test("an image that is uploaded again after its removal gets a new retention period", async () => {
     const { account, cloud, phone, magnet } = await createPairWithDeletion();
-    await syncAcross(account, phone, RETENTION_MS);
+    await syncAroundInterval(account, phone, RETENTION_MS);
     await cloud.put(getImageKey(magnet.cutoutPath), createTestImage(magnet.cutoutPath));
 
     await syncInOrder(phone);

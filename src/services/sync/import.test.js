@@ -29,7 +29,7 @@ async function createImportCase() {
   return { account, cloud: account.cloud, source, magnets, device: await createDevice(account) };
 }
 
-async function importUntil(device, stopPhase) {
+async function cancelImportInPhase(device, stopPhase) {
   const controller = new AbortController();
   function onProgress({ phase, completedCount }) {
     if (phase === stopPhase && completedCount === 10) {
@@ -89,7 +89,7 @@ test("an import asks for consent", async () => {
 test("progress counts every record, then every image", async () => {
   const { device } = await createImportCase();
   const events = [];
-  const countUpTo = (phase, totalCount) =>
+  const listExpectedEvents = (phase, totalCount) =>
     Array.from({ length: totalCount }, (value, index) => ({
       phase,
       completedCount: index + 1,
@@ -99,8 +99,8 @@ test("progress counts every record, then every image", async () => {
   await device.sync.importCollection({ onProgress: (event) => events.push(event) });
 
   expect(events).toEqual([
-    ...countUpTo("records", MAGNET_COUNT + 2),
-    ...countUpTo("images", 2 * MAGNET_COUNT),
+    ...listExpectedEvents("records", MAGNET_COUNT + 2),
+    ...listExpectedEvents("images", 2 * MAGNET_COUNT),
   ]);
 });
 
@@ -108,7 +108,7 @@ test.each(["records", "images"])(
   "an import cancelled among the %s resumes after a restart",
   async (phase) => {
     const { cloud, source, device } = await createImportCase();
-    await importUntil(device, phase);
+    await cancelImportInPhase(device, phase);
 
     const restartedServices = await createTestServices({ adapters: device.adapters });
     await restartedServices.sync.importCollection();
@@ -155,17 +155,28 @@ test("importing twice merges by id and keeps the local magnets", async () => {
   expect((await device.sync.importCollection()).magnetCount).toBe(MAGNET_COUNT + 1);
 });
 
-test("the summary names a magnet whose image is missing, and a later sync completes it", async () => {
-  const { cloud, source, device, magnets } = await createImportCase();
-  await cloud.remove(getImageKey(magnets[3].cutoutPath));
+describe("an image that the cloud lacks", () => {
+  async function importWithMissingImage() {
+    const { cloud, source, device, magnets } = await createImportCase();
+    await cloud.remove(getImageKey(magnets[3].cutoutPath));
+    return { source, device, summary: await device.sync.importCollection() };
+  }
 
-  const { report } = await device.sync.importCollection();
-  expect(report.incompleteRecordNames).toEqual(["Magnet 3"]);
-  expect(await device.queryRows("SELECT 1 FROM hitMasks")).toHaveLength(MAGNET_COUNT - 1);
+  test("puts its magnet's name in the summary", async () => {
+    const { summary } = await importWithMissingImage();
 
-  await device.settings.updateSettings({ onboardingCompleted: true });
-  await syncInOrder(source, device);
-  expect(await device.queryRows("SELECT 1 FROM hitMasks")).toHaveLength(MAGNET_COUNT);
+    expect(summary.report.incompleteRecordNames).toEqual(["Magnet 3"]);
+  });
+
+  test("is downloaded by a later sync", async () => {
+    const { source, device } = await importWithMissingImage();
+    expect(await device.queryRows("SELECT 1 FROM hitMasks")).toHaveLength(MAGNET_COUNT - 1);
+
+    await device.settings.updateSettings({ onboardingCompleted: true });
+    await syncInOrder(source, device);
+
+    expect(await device.queryRows("SELECT 1 FROM hitMasks")).toHaveLength(MAGNET_COUNT);
+  });
 });
 
 test("the summary counts a record that failed to download", async () => {
@@ -200,7 +211,7 @@ test("an import from a different account still asks before uploading to it", asy
 
 test("a first import drops what a cancelled one copied from another account", async () => {
   const { cloud, device } = await createImportCase();
-  await importUntil(device, "images");
+  await cancelImportInPhase(device, "images");
   const { cloud: otherCloud } = await createSyncedPair();
   cloud.configure({ accountId: "different" });
   cloud.importSnapshot(await otherCloud.exportSnapshot());
@@ -210,7 +221,7 @@ test("a first import drops what a cancelled one copied from another account", as
   expect(await getMagnetNames(device)).toEqual(["Colosseum"]);
 });
 
-test("an import does not bring the Collector unlock", async () => {
+test("an import does not copy the Collector unlock", async () => {
   const { device } = await createImportCase();
 
   await device.sync.importCollection();
@@ -221,7 +232,7 @@ test("an import does not bring the Collector unlock", async () => {
 test("starting fresh after a cancelled import empties the device and leaves the cloud", async () => {
   const { cloud, device } = await createImportCase();
   const snapshot = await cloud.exportSnapshot();
-  await importUntil(device, "images");
+  await cancelImportInPhase(device, "images");
 
   await device.sync.startFresh();
   await syncInOrder(device);
@@ -234,7 +245,7 @@ test("starting fresh after a cancelled import empties the device and leaves the 
 test("starting fresh keeps magnets that were on the device before a cancelled import", async () => {
   const { device } = await createImportCase();
   await createTestMagnet(device, { name: "Local" });
-  await importUntil(device, "records");
+  await cancelImportInPhase(device, "records");
 
   await device.sync.startFresh();
 

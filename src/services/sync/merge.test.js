@@ -54,7 +54,7 @@ test("the greater device id wins between edits with one timestamp", async () => 
   ]);
 });
 
-test("an edit from a clock that is a year ahead does not freeze the record", async () => {
+test("an edit from a clock that is a year ahead does not block later edits", async () => {
   const { phone, tablet, magnet } = await createSyncedPair();
   tablet.clockSkewMs = 365 * DAY_MS;
   await renameMagnet(tablet, magnet, "Future");
@@ -99,7 +99,7 @@ test("a wiped cloud removes nothing and is filled again", async () => {
   expect(new Set(await findCloudKeys(cloud))).toEqual(new Set(keys));
 });
 
-test("a cutout that a winning placeholder edit names is rendered again once it is lost", async () => {
+test("a lost cutout that the winning version references is rendered again", async () => {
   const { account, cloud, phone, tablet } = await createDevicePair();
   const magnet = await createTestMagnet(phone);
   failCalls(tablet, "get", { keyPart: magnet.cutoutPath });

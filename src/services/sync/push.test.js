@@ -133,7 +133,7 @@ describe("failures", () => {
     expect(await phone.sync.retrySync()).toMatchObject({ state: "ready", pendingCount: 0 });
   });
 
-  test("a failing image holds back its own magnet only", async () => {
+  test("a failing image blocks only its own magnet", async () => {
     const { phone, tablet } = await createDevicePair();
     const [failingMagnet] = await createTestMagnets(phone, 3);
     failCalls(phone, "put", { keyPart: failingMagnet.cutoutPath });

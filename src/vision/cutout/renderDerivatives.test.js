@@ -5,7 +5,7 @@ import { getPixel, inspectImage } from "../../../test/vision/inspectImage";
 
 const TRIANGLE = '<path d="M0 0H800L0 400Z" fill="white"/>';
 
-async function deriveFromSvg(content, width = 800) {
+async function renderSvgDerivatives(content, width = 800) {
   const assetStore = createMemoryAssetStore();
   const svg = `<svg width="${width}" height="${width / 2}">${content}</svg>`;
   await assetStore.writeBytes("cutout.png", await sharp(Buffer.from(svg)).png().toBuffer());
@@ -21,13 +21,13 @@ test.each([
   [800, 384],
   [100, 100],
 ])("a cutout %i px wide gets a thumbnail %i px wide", async (cutoutWidth, width) => {
-  const { thumbnail } = await deriveFromSvg(TRIANGLE, cutoutWidth);
+  const { thumbnail } = await renderSvgDerivatives(TRIANGLE, cutoutWidth);
 
   expect([thumbnail.width, thumbnail.height]).toEqual([width, width / 2]);
 });
 
 test("transparent pixels do not darken the thumbnail's edge", async () => {
-  const { thumbnail } = await deriveFromSvg(TRIANGLE);
+  const { thumbnail } = await renderSvgDerivatives(TRIANGLE);
 
   const edgePixels = thumbnail.pixels.filter(({ alpha }) => alpha > 0 && alpha < 255);
 
@@ -35,13 +35,13 @@ test("transparent pixels do not darken the thumbnail's edge", async () => {
 });
 
 test("the shadow is padded by an eighth of the long edge on each side", async () => {
-  const { shadow } = await deriveFromSvg(TRIANGLE);
+  const { shadow } = await renderSvgDerivatives(TRIANGLE);
 
   expect([shadow.width, shadow.height]).toEqual([128 + 32, 64 + 32]);
 });
 
 test("the shadow is black and has the cutout's shape", async () => {
-  const { shadow } = await deriveFromSvg(TRIANGLE);
+  const { shadow } = await renderSvgDerivatives(TRIANGLE);
 
   expect([getPixel(shadow, 0.3, 0.35), getPixel(shadow, 0.8, 0.75)]).toMatchObject([
     { red: 0, green: 0, blue: 0, alpha: 255 },
@@ -50,7 +50,7 @@ test("the shadow is black and has the cutout's shape", async () => {
 });
 
 test("the hit mask lists cells row by row, most significant bit first", async () => {
-  const { hitMask } = await deriveFromSvg('<rect width="125" height="200"/>');
+  const { hitMask } = await renderSvgDerivatives('<rect width="125" height="200"/>');
 
   expect(hitMask).toBe("f8000000".repeat(16) + "00000000".repeat(16));
 });
