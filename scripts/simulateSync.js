@@ -9,7 +9,10 @@ const HISTORIES_PER_LOG_LINE = 100;
 async function main() {
   const [historyCount = DEFAULT_HISTORY_COUNT, firstSeed = 1] = process.argv.slice(2).map(Number);
   if (!Number.isInteger(historyCount) || historyCount < 1 || !Number.isInteger(firstSeed)) {
-    throw new RangeError(`Expected a positive count and an integer seed: ${process.argv.slice(2)}`);
+    throw new RangeError(
+      "historyCount must be a positive integer and firstSeed an integer, " +
+        `received ${historyCount} and ${firstSeed}`,
+    );
   }
   const totals = { historyCount, failureCount: 0 };
   for (let index = 0; index < historyCount; index += 1) {

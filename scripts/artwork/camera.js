@@ -16,8 +16,8 @@ export function createCamera({ width, height, tiltDegrees }) {
     /** Returns the point where the ray through pixel (x, y) meets the plane. */
     unprojectPixel(x, y) {
       const offsetY = y - height / 2;
-      const descent = altitude + offsetY * sine;
-      return { x: ((x - width / 2) * altitude) / descent, y: (offsetY * focalLength) / descent };
+      const rayDepth = altitude + offsetY * sine;
+      return { x: ((x - width / 2) * altitude) / rayDepth, y: (offsetY * focalLength) / rayDepth };
     },
 
     /** Returns the SVG transform that projects a layer at `elevation` onto the plane. */

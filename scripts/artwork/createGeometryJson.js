@@ -42,8 +42,8 @@ async function measureGeometry(cv, id) {
   const { width, height } = await cutout.metadata();
   const x = (ORIGINAL_SIZE.width - width) / 2;
   const y = (ORIGINAL_SIZE.height - height) / 2;
-  const firstPixelCentre = { x: x + 0.5, y: y + 0.5 };
-  const shape = await traceShape(cv, cutout, firstPixelCentre);
+  const firstPixelCenter = { x: x + 0.5, y: y + 0.5 };
+  const shape = await traceShape(cv, cutout, firstPixelCenter);
   return {
     aspectRatio: width / height,
     cropQuad: normalizePoints(getRectangleCorners({ x, y, width, height }), ORIGINAL_SIZE),

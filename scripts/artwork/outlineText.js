@@ -48,8 +48,8 @@ function createPathData(text, attributes) {
   const bounds = outline.getBoundingBox();
 
   const formatPoint = (point) => {
-    const centred = { x: point.x - (bounds.x1 + bounds.x2) / 2, y: point.y };
-    const { x, y } = arcRadius ? bendPoint(centred, arcRadius) : centred;
+    const centeredPoint = { x: point.x - (bounds.x1 + bounds.x2) / 2, y: point.y };
+    const { x, y } = arcRadius ? bendPoint(centeredPoint, arcRadius) : centeredPoint;
     return `${x + Number(attributes.x)},${y + Number(attributes.y)}`;
   };
   return outline.commands

@@ -7,7 +7,7 @@ import { renderScenePlane } from "./renderScenePlane";
 const PLANE_CHANNEL_COUNT = 4;
 const PLANE_MARGIN_PIXELS = 2;
 const WHITE_BALANCE_GAINS = [1.03, 1.015, 0.99];
-const LIGHT_CENTRE = { x: 0.38, y: 0.32 };
+const LIGHT_CENTER = { x: 0.38, y: 0.32 };
 const LIGHT_FALLOFF = 0.18;
 const NOISE_AMPLITUDE = 3;
 const NOISE_SEED = 1;
@@ -33,7 +33,7 @@ function sampleBilinear(plane, bounds, point, channel) {
 
 /** `x` and `y` are 0–1 in the photo. */
 function getIllumination(x, y) {
-  return 1 - LIGHT_FALLOFF * ((x - LIGHT_CENTRE.x) ** 2 + (y - LIGHT_CENTRE.y) ** 2);
+  return 1 - LIGHT_FALLOFF * ((x - LIGHT_CENTER.x) ** 2 + (y - LIGHT_CENTER.y) ** 2);
 }
 
 /** Photographs a scene (see photoScenes.js) with perspective, light falloff, noise and EXIF tags. */
