@@ -1,4 +1,4 @@
-import { openApp, openTab, tapControl } from "./support/app";
+import { openApp, openTab, tapControl, waitForOverlaysClosed } from "./support/app";
 import {
   dragElement,
   getBoardMagnets,
@@ -6,7 +6,6 @@ import {
   listSavedTransforms,
   openBoard,
   pinchElement,
-  waitForOverlays,
 } from "./support/board";
 import { getField, getTiles } from "./support/library";
 import { expect, test } from "./support/test";
@@ -23,7 +22,7 @@ test("Acceptance check 6: Shared record", async ({ page }) => {
 
   await tapControl(page, "Add to board");
   await tapControl(page, /^Favourites/);
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await tapControl(page, "Edit");
   await getField(page, "Name").fill("Yellow tram");
   await tapControl(page, "Save");

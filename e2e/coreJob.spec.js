@@ -1,4 +1,4 @@
-import { openApp, openTab, restartApp, tapControl } from "./support/app";
+import { openApp, openTab, restartApp, tapControl, waitForOverlaysClosed } from "./support/app";
 import {
   createBoard,
   dragElement,
@@ -7,7 +7,6 @@ import {
   listSavedTransforms,
   openBoard,
   pinchElement,
-  waitForOverlays,
 } from "./support/board";
 import { chooseSample, waitForPreviews } from "./support/capture";
 import { getField, getTiles } from "./support/library";
@@ -28,7 +27,7 @@ test("Photographed magnets keep their arrangement on a board after a restart", a
   await tapControl(page, "Choose magnets");
   await tapControl(page, "Select all");
   await tapControl(page, "Add 2 magnets");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
 
   const magnet = getBoardMagnets(page, "Mount Fuji");
   const startPose = await getDisplayedPose(magnet);

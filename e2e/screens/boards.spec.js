@@ -1,5 +1,5 @@
-import { openApp, openTab, queryRows, tapControl } from "../support/app";
-import { createBoard, getBoardMagnets, openBoard, waitForOverlays } from "../support/board";
+import { openApp, openTab, queryRows, tapControl, waitForOverlaysClosed } from "../support/app";
+import { createBoard, getBoardMagnets, openBoard } from "../support/board";
 import { inspectScreen } from "../support/inspectScreen";
 import { expect, test } from "../support/test";
 
@@ -13,7 +13,7 @@ test("First board", async ({ page }) => {
   await tapControl(page, "Create");
   await inspectScreen(page, "boards-name-error");
   await tapControl(page, "Cancel");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await createBoard(page, LONG_NAME);
   await inspectScreen(page, "board-empty");
   await tapControl(page, "Choose magnets");
@@ -24,11 +24,11 @@ test("First board", async ({ page }) => {
   await tapControl(page, "Show all");
   await tapControl(page, "Select all");
   await tapControl(page, "Add 16 magnets");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await tapControl(page, "Background");
   await inspectScreen(page, "board-backgrounds");
   await tapControl(page, "Cork", "radio");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await tapControl(page, "Add magnets");
   await inspectScreen(page, "board-add-none-left");
 });
@@ -61,11 +61,11 @@ test("Board list and editor", async ({ page }) => {
   await tapControl(page, "Auto layout");
   await inspectScreen(page, "board-layouts");
   await tapControl(page, "Circle", "radio");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await tapControl(page, "Background");
   await tapControl(page, /^Use your own photo/);
   await tapControl(page, "Empty tablecloth");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
   await expect
     .poll(() => queryRows(page, "SELECT id FROM boards WHERE backgroundType = 'photo'"))
     .toHaveLength(1);

@@ -1,8 +1,8 @@
 import { getTranslator } from "../../src/domain/translator";
-import { openApp, openTab, tapControl } from "../support/app";
+import { openApp, openTab, tapControl, waitForOverlaysClosed } from "../support/app";
 import { getBoardMagnets } from "../support/board";
 import { inspectScreen } from "../support/inspectScreen";
-import { getTiles, waitForSheetClosed } from "../support/library";
+import { getTiles } from "../support/library";
 import { expect, test } from "../support/test";
 
 const DEVICE_LOCALES = {
@@ -16,7 +16,7 @@ const DEVICE_LOCALES = {
 
 async function closeSheet(page, t) {
   await page.getByRole("dialog").getByLabel(t("common.close"), { exact: true }).tap();
-  await waitForSheetClosed(page);
+  await waitForOverlaysClosed(page);
 }
 
 async function inspectLibrary(page, { t, language }) {

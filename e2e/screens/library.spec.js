@@ -1,6 +1,6 @@
-import { openApp, tapControl } from "../support/app";
+import { openApp, tapControl, waitForOverlaysClosed } from "../support/app";
 import { inspectScreen } from "../support/inspectScreen";
-import { captureFridgeDoor, getField, getTiles, waitForSheetClosed } from "../support/library";
+import { captureFridgeDoor, getField, getTiles } from "../support/library";
 import { expect, test } from "../support/test";
 
 const LONG_NAME = "The hand-painted ceramic lemon from the little shop beside the cathedral steps";
@@ -38,7 +38,7 @@ test("Library", async ({ page }) => {
   await getField(page, "Maximum").fill("7,50");
   await inspectScreen(page, "library-filters");
   await tapControl(page, /^Show \d/);
-  await waitForSheetClosed(page);
+  await waitForOverlaysClosed(page);
   await inspectScreen(page, "library-filtered");
   await page.getByRole("searchbox").fill("atlantis");
   await inspectScreen(page, "library-no-matches");

@@ -1,4 +1,4 @@
-import { openApp, openTab, setSwitches, tapControl } from "../support/app";
+import { openApp, openTab, setSwitches, tapControl, waitForOverlaysClosed } from "../support/app";
 import { inspectScreen } from "../support/inspectScreen";
 import { expect, test } from "../support/test";
 
@@ -16,7 +16,7 @@ test("Settings", async ({ page }) => {
   await tapControl(page, /^Appearance/);
   await inspectScreen(page, "settings-appearance");
   await tapControl(page, "Dark", "radio");
-  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+  await waitForOverlaysClosed(page);
   await inspectScreen(page, "settings-dark");
 });
 

@@ -1,3 +1,5 @@
+import { expect } from "./test";
+
 const START_TIMEOUT_MS = 90_000;
 
 function waitForFirstScreen(page) {
@@ -21,6 +23,11 @@ export function tapControl(page, name, role = "button") {
 
 export function openTab(page, name) {
   return tapControl(page, name, "tab");
+}
+
+/** Waits until every sheet and dialog has unmounted. */
+export function waitForOverlaysClosed(page) {
+  return expect(page.locator("[role=dialog], [role=alertdialog]")).toHaveCount(0);
 }
 
 export function setSwitches(page, switches) {

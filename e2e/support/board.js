@@ -1,5 +1,4 @@
-import { openTab, queryRows, tapControl } from "./app";
-import { expect } from "./test";
+import { openTab, queryRows, tapControl, waitForOverlaysClosed } from "./app";
 import { startGesture } from "./touch";
 
 export function getBoardMagnets(page, name) {
@@ -12,16 +11,11 @@ export async function openBoard(page, name) {
   await page.getByRole("heading", { name }).waitFor();
 }
 
-/** Waits until the sheet or dialog that is closing has gone. */
-export function waitForOverlays(page) {
-  return expect(page.locator("[role=dialog], [role=alertdialog]")).toHaveCount(0);
-}
-
 export async function createBoard(page, name) {
   await tapControl(page, "New board");
   await page.getByRole("textbox", { name: "Board name" }).fill(name);
   await tapControl(page, "Create");
-  await waitForOverlays(page);
+  await waitForOverlaysClosed(page);
 }
 
 /** Returns the centre on the page, the scale and the rotation in degrees that `locator` shows. */

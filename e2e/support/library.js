@@ -1,4 +1,4 @@
-import { tapControl } from "./app";
+import { tapControl, waitForOverlaysClosed } from "./app";
 import { chooseSample, waitForPreviews } from "./capture";
 import { expect } from "./test";
 
@@ -11,15 +11,11 @@ export function getField(page, name) {
   return page.getByRole("textbox", { name, exact: true });
 }
 
-export function waitForSheetClosed(page) {
-  return expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
-}
-
 /** Fills and confirms the date picker that is open. */
 export async function confirmDate(page, calendarDate) {
   await page.getByRole("dialog").getByLabel("Date", { exact: true }).fill(calendarDate);
   await tapControl(page, "Use this date");
-  await waitForSheetClosed(page);
+  await waitForOverlaysClosed(page);
 }
 
 /** From an empty Library, saves the 12 magnets of a sample photo and waits for their form. */
