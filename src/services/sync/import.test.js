@@ -1,44 +1,11 @@
 import { TRANSFER_CONCURRENCY } from "@/constants/sync";
 import { getImageKey } from "@/domain/sync/cloudKeys";
 import { FAKE_ACCOUNT_ID } from "../../../dev/fakeCloudStore";
-import {
-  createTestBoard,
-  createTestMagnet,
-  createTestMagnets,
-  createTestServices,
-} from "../../../test/factories";
-import {
-  createAccount,
-  createDevice,
-  createLinkedDevice,
-  createSyncedPair,
-  syncInOrder,
-} from "../../../test/sync/devices";
-import { getCalledKeys, getMagnetNames, readCollection } from "../../../test/sync/inspection";
+import { createTestMagnet, createTestServices } from "../../../test/factories";
+import { createDevice, createSyncedPair, syncInOrder } from "../../../test/sync/devices";
+import { cancelImportInPhase, createImportCase, MAGNET_COUNT } from "../../../test/sync/importCase";
+import { getCalledKeys, readCollection } from "../../../test/sync/inspection";
 import { failCalls, runBeforeCall } from "../../../test/sync/interception";
-
-const MAGNET_COUNT = 22;
-
-/** Returns a synced `source` with more magnets than the free tier allows, and a new `device`. */
-async function createImportCase() {
-  const account = createAccount();
-  const source = await createLinkedDevice(account);
-  const magnets = await createTestMagnets(source, MAGNET_COUNT);
-  await createTestBoard(source, { magnetIds: [magnets[0].id] });
-  await syncInOrder(source);
-  return { account, cloud: account.cloud, source, magnets, device: await createDevice(account) };
-}
-
-async function cancelImportInPhase(device, stopPhase) {
-  const controller = new AbortController();
-  function onProgress({ phase, completedCount }) {
-    if (phase === stopPhase && completedCount === 10) {
-      controller.abort();
-    }
-  }
-  const result = device.sync.importCollection({ signal: controller.signal, onProgress });
-  await expect(result).rejects.toMatchObject({ code: "cancelled" });
-}
 
 test("an import copies the whole collection, past the free limit", async () => {
   const { source, device } = await createImportCase();
@@ -209,45 +176,10 @@ test("an import from a different account still asks before uploading to it", asy
   expect((await device.sync.requestSync()).state).toBe("accountChanged");
 });
 
-test("a first import drops what a cancelled one copied from another account", async () => {
-  const { cloud, device } = await createImportCase();
-  await cancelImportInPhase(device, "images");
-  const { cloud: otherCloud } = await createSyncedPair();
-  cloud.configure({ accountId: "different" });
-  cloud.importSnapshot(await otherCloud.exportSnapshot());
-
-  await device.sync.importCollection();
-
-  expect(await getMagnetNames(device)).toEqual(["Colosseum"]);
-});
-
 test("an import does not copy the Collector unlock", async () => {
   const { device } = await createImportCase();
 
   await device.sync.importCollection();
 
   expect(device.settings.getSettings().collectorUnlocked).toBe(false);
-});
-
-test("starting fresh after a cancelled import empties the device and leaves the cloud", async () => {
-  const { cloud, device } = await createImportCase();
-  const snapshot = await cloud.exportSnapshot();
-  await cancelImportInPhase(device, "images");
-
-  await device.sync.startFresh();
-  await syncInOrder(device);
-
-  expect(await device.queryRows("SELECT id FROM magnets")).toEqual([]);
-  expect(await device.adapters.assetStore.listNames()).toEqual([]);
-  expect(await cloud.exportSnapshot()).toEqual(snapshot);
-});
-
-test("starting fresh keeps magnets that were on the device before a cancelled import", async () => {
-  const { device } = await createImportCase();
-  await createTestMagnet(device, { name: "Local" });
-  await cancelImportInPhase(device, "records");
-
-  await device.sync.startFresh();
-
-  expect(await getMagnetNames(device)).toContain("Local");
 });
