@@ -20,11 +20,17 @@ export async function createServices(adapters, { deviceLanguage = "en", getTime 
 
   const assets = createAssetService({ database, assetStore });
   const collection = createCollectionService({ database, assets, deviceId, getTime });
-  const derivatives = createDerivativeService({ collection, assetStore, imageProcessor });
+  const derivatives = createDerivativeService({ database, collection, assetStore, imageProcessor });
   const magnets = createMagnetService({ collection, derivatives, settings });
   const boards = createBoardService({ collection, settings });
   const photos = createPhotoService({ photoSource, assets, getTime });
-  const capture = createCaptureService({ assets, assetStore, imageProcessor, magnets });
+  const capture = createCaptureService({
+    assets,
+    assetStore,
+    derivatives,
+    imageProcessor,
+    magnets,
+  });
   const purchases = createPurchaseService({ ...adapters, settings });
   const sync = createSyncService({
     ...adapters,

@@ -3,24 +3,22 @@ import uniq from "lodash/uniq";
 import pLimit from "p-limit";
 import pMap from "p-map";
 import { getShadowName, getThumbnailName } from "@/domain/assetNames";
+import { findCutoutsWithoutHitMask } from "@/repositories/hitMasks";
 
 /** Thumbnails, shadows and hit masks. A stored hit mask means that all three are ready. */
-export function createDerivativeService({ collection, assetStore, imageProcessor }) {
+export function createDerivativeService({ database, collection, assetStore, imageProcessor }) {
   const enqueueTask = pLimit(1);
 
-  async function renderHitMask(cutoutPath) {
-    const { hitMask } = await imageProcessor.renderDerivatives(cutoutPath);
-    return { cutoutPath, hitMask };
-  }
-
-  /** Writes the derived files and returns the hit masks, for `unitOfWork.saveHitMasks`. */
-  function renderDerivatives(cutoutPaths) {
-    return pMap(uniq(cutoutPaths), renderHitMask, { concurrency: 1 });
-  }
-
   async function generateDerivatives(cutoutPath) {
-    const hitMasks = await renderDerivatives([cutoutPath]);
-    await collection.commitChanges((unitOfWork) => unitOfWork.saveHitMasks(hitMasks));
+    const { hitMask } = await imageProcessor.renderDerivatives(cutoutPath);
+    await collection.commitChanges(({ saveHitMasks }) => saveHitMasks([{ cutoutPath, hitMask }]));
+  }
+
+  async function ensureDerivatives(cutoutPaths) {
+    const pendingPaths = await database.runQuery((connection) =>
+      findCutoutsWithoutHitMask(connection, cutoutPaths),
+    );
+    await pMap(pendingPaths, generateDerivatives, { concurrency: 1 });
   }
 
   async function findIncompleteCutouts() {
@@ -44,8 +42,8 @@ export function createDerivativeService({ collection, assetStore, imageProcessor
   }
 
   return {
-    renderDerivatives,
     generateDerivatives,
+    ensureDerivatives,
     generateMissing: () => enqueueTask(generateMissing),
   };
 }

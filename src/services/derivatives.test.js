@@ -1,5 +1,10 @@
 import { getThumbnailName } from "@/domain/assetNames";
-import { createTestMagnet, createTestMagnets, createTestServices } from "../../test/factories";
+import {
+  createTestDraft,
+  createTestMagnet,
+  createTestMagnets,
+  createTestServices,
+} from "../../test/factories";
 
 test("generateMissing restores a removed thumbnail", async () => {
   const services = await createTestServices();
@@ -32,4 +37,15 @@ test("generateMissing continues after a cutout that fails", async () => {
   await services.derivatives.generateMissing();
 
   expect(await services.queryRows("SELECT * FROM hitMasks")).toHaveLength(2);
+});
+
+test("createMagnets reuses the derivatives of a previewed cutout", async () => {
+  const services = await createTestServices();
+  const draft = await createTestDraft(services);
+  await services.derivatives.generateDerivatives(draft.cutoutPath);
+  const renderDerivatives = jest.spyOn(services.adapters.imageProcessor, "renderDerivatives");
+
+  await services.magnets.createMagnets([draft]);
+
+  expect(renderDerivatives).not.toHaveBeenCalled();
 });

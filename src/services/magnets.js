@@ -31,14 +31,13 @@ export function createMagnetService({ collection, derivatives, settings }) {
    * A draft holds a magnet's details and image fields; its image files are already written.
    */
   async function createMagnets(drafts) {
-    const hitMasks = await derivatives.renderDerivatives(drafts.map((draft) => draft.cutoutPath));
+    await derivatives.ensureDerivatives(drafts.map((draft) => draft.cutoutPath));
     return collection.commitChanges(async (unitOfWork) => {
       const { connection, nowMs } = unitOfWork;
       const freeSlotCount = await requireFreeSlots(connection, "magnet", settings.getSettings());
       const magnets = drafts
         .slice(0, freeSlotCount)
         .map((draft, index) => buildMagnet(draft, index, nowMs));
-      await unitOfWork.saveHitMasks(hitMasks);
       return unitOfWork.saveRecords("magnet", magnets);
     });
   }
@@ -62,11 +61,10 @@ export function createMagnetService({ collection, derivatives, settings }) {
 
   /** Replaces `cutoutPath`, `cropQuad`, `cropOptions` and `aspectRatio`; all else stays. */
   async function replaceCutout(magnetId, image) {
-    const hitMasks = await derivatives.renderDerivatives([image.cutoutPath]);
+    await derivatives.ensureDerivatives([image.cutoutPath]);
     await collection.commitChanges(async (unitOfWork) => {
       const magnet = await unitOfWork.getLiveRecord("magnet", magnetId);
       const imageFields = parseInput(magnetImageSchema, { ...magnet, ...image });
-      await unitOfWork.saveHitMasks(hitMasks);
       await unitOfWork.saveRecords("magnet", [{ ...magnet, ...imageFields }]);
     });
   }

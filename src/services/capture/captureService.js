@@ -3,7 +3,7 @@ import { startRecropSession } from "./recropSession";
 
 /**
  * Each function returns a session at once, with the status "loading". The caller must end it with
- * `closeSession()`. `dependencies` is `{ assets, assetStore, imageProcessor, magnets }`.
+ * `closeSession()`. `dependencies` is `{ assets, assetStore, derivatives, imageProcessor, magnets }`.
  */
 export function createCaptureService(dependencies) {
   return {

@@ -6,7 +6,7 @@ import { renderRetainedCutout } from "./renderRetainedCutout";
  * Renders the candidates' cutouts one at a time, so that the ImageProcessor stays free for the
  * user's own requests. The file that Review previews is the file that gets saved.
  */
-export function createCutoutQueue({ imageProcessor, assets }, sessionState, signal) {
+export function createCutoutQueue({ imageProcessor, assets, derivatives }, sessionState, signal) {
   const { getState, findCandidate, updateCandidates } = sessionState;
   const enqueueTask = pLimit(1);
   const releaseCallbacks = [];
@@ -14,7 +14,7 @@ export function createCutoutQueue({ imageProcessor, assets }, sessionState, sign
   async function renderCutout(candidate) {
     const { cutout, releaseAssets } = await renderRetainedCutout(assets, async (cutoutPath) => {
       const result = await imageProcessor.renderCutout(getState().photo, candidate, cutoutPath);
-      await imageProcessor.renderDerivatives(cutoutPath);
+      await derivatives.generateDerivatives(cutoutPath);
       return result;
     });
     releaseCallbacks.push(releaseAssets);
